@@ -19,12 +19,12 @@ export async function startServer(settings, { clock = () => new Date(), logStrea
   };
   services.callers = createCallers(services);
   services.live = await startLive(services);
-  const jobs = await startJobs(services);
+  const stopJobs = await startJobs(services);
   await serve(app, services);
 
   async function stop() {
     await app.close();
-    await jobs.stop();
+    await stopJobs();
     await services.live.stop();
     await services.database.close();
   }

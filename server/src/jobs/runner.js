@@ -1,8 +1,10 @@
-import { Logger, run } from 'graphile-worker';
+import { addAbortListener } from 'node:events';
+import { addJobAdhoc, Logger, run } from 'graphile-worker';
 import { addressAlert, mailAlert } from '../alerts/mail.js';
 import { raiseTimedAlerts } from '../alerts/timed.js';
 import { openPool } from '../db/connection.js';
 import { asServer } from '../db/entries.js';
+import { keepRunning } from '../keepRunning.js';
 import { mailWelcome } from '../people/welcome.js';
 import { mailPasscode } from '../sessions/passcodes.js';
 import { startWork } from '../work.js';
@@ -18,13 +20,12 @@ const SCHEDULE = [
 export const runTask = (services, name, payload) =>
   TASKS[name](startWork(services, asServer, { mailer: services.mailer }), payload);
 
+/** Starts the workers, and gives the function that stops them. */
 export async function startJobs(services) {
   const { settings, log } = services;
   const pool = openPool(settings.DATABASE_URL, log, { max: 4 });
-  const runner = await run({
+  const options = {
     pgPool: pool,
-    concurrency: 4,
-    pollInterval: 1000,
     noHandleSignals: true,
     crontab: SCHEDULE,
     logger: new Logger(
@@ -33,13 +34,22 @@ export async function startJobs(services) {
     taskList: Object.fromEntries(
       Object.keys(TASKS).map((name) => [name, (payload) => runTask(services, name, payload)]),
     ),
-  });
-  await runner.addJob('raiseTimedAlerts', {}, { jobKey: 'timed' });
-
-  return {
-    async stop() {
-      await runner.stop();
-      await pool.end();
+    // Unbatched, a job's outcome that cannot be stored is an unhandled rejection. Batched, it ends the runner.
+    preset: {
+      worker: { concurrentJobs: 4, pollInterval: 1000, completeJobBatchDelay: 0, failJobBatchDelay: 0 },
     },
+  };
+
+  const stopRunner = await keepRunning(log, 'jobs', async (stopSignal, onRunning) => {
+    await addJobAdhoc({ pgPool: pool }, 'raiseTimedAlerts', {}, { jobKey: 'timed' });
+    const runner = await run({ ...options });
+    const listener = addAbortListener(stopSignal, () => runner.stop().catch(() => {}));
+    onRunning();
+    await runner.promise.finally(listener[Symbol.dispose]);
+  });
+
+  return async () => {
+    await stopRunner();
+    await pool.end();
   };
 }

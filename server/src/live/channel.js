@@ -1,9 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import { connectionOptions } from '../db/connection.js';
+import { keepRunning } from '../keepRunning.js';
 
 const GATHER_MS = 10;
-const RETRY_MS = 500;
 const PROBE_MS = 10_000;
 const MOST_PAYLOAD_BYTES = 7900;
 
@@ -26,7 +26,6 @@ function toPayloads(events) {
  * outside the writes' transactions, because a NOTIFY inside each would make commits queue for one lock.
  */
 export async function openChannel({ settings, log }, onEvents) {
-  const stopping = new AbortController();
   const waiting = new Set();
   let client = null;
 
@@ -44,9 +43,9 @@ export async function openChannel({ settings, log }, onEvents) {
     for (const event of events) waiting.add(JSON.stringify(event));
   }
 
-  async function listen(onListening) {
+  async function listen(stopSignal, onListening) {
     const lost = new AbortController();
-    const signal = AbortSignal.any([lost.signal, stopping.signal]);
+    const signal = AbortSignal.any([lost.signal, stopSignal]);
     const connection = new pg.Client({
       ...connectionOptions(settings.DATABASE_URL),
       pipeline: true,
@@ -71,25 +70,13 @@ export async function openChannel({ settings, log }, onEvents) {
     }
   }
 
-  async function keepListening(onListening) {
-    while (!stopping.signal.aborted) {
-      await listen(onListening).catch(async () => {
-        if (stopping.signal.aborted) return;
-        log.warn('live updates interrupted');
-        await sleep(RETRY_MS);
-      });
-    }
-  }
-
-  let listening;
-  await new Promise((resolve) => (listening = keepListening(resolve)));
+  const stopListening = await keepRunning(log, 'live updates', listen);
 
   return {
     publish,
     async close() {
       await flush();
-      stopping.abort();
-      await listening;
+      await stopListening();
     },
   };
 }
