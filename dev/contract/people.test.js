@@ -40,7 +40,7 @@ describeContract('people', (w) => {
     expect(me.alertPrefs).toMatchObject({ laycan: false, critical: true, financial: true });
     expect(await refusalOf(w.viewerB.patch('/me', { role: 'admin' }))).toMatchObject({
       status: 422,
-      message: 'role : Ce champ n’existe pas ici',
+      message: 'role\u00a0: Ce champ n’existe pas ici',
     });
   });
 

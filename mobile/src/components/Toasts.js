@@ -1,0 +1,56 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { GUTTER, lifted, outlined } from '../theme';
+import { IconTile } from './Icon';
+import { Column, Row } from './layout';
+import { Tap } from './Tap';
+import { Text } from './Text';
+
+const show = (text1, props, more) => Toast.show({ type: 'note', text1, props, ...more });
+
+export const toast = {
+  done: (message) => show(message, { tone: 'green', icon: 'checkmark' }, { visibilityTime: 2200 }),
+  refused: (message) =>
+    show(message, { tone: 'red', icon: 'alert-circle-outline' }, { visibilityTime: 5000 }),
+  alert: ({ title, body, ...props }) => show(title, props, { text2: body, visibilityTime: 6000 }),
+};
+
+function Note({ isVisible, text1, text2, hide, props: { tone, icon, onOpen } }) {
+  useEffect(() => void (isVisible && AccessibilityInfo.announceForAccessibility(text1)), [isVisible, text1]);
+  if (!isVisible) return null;
+
+  function onPress() {
+    hide();
+    onOpen?.();
+  }
+  return (
+    <View role="alert" style={{ maxWidth: 460, paddingHorizontal: GUTTER, minWidth: 280, flexShrink: 1 }}>
+      <Tap onPress={onPress} style={{ ...outlined, ...lifted, padding: 10, paddingRight: 16 }}>
+        <Row>
+          <IconTile name={icon} tone={tone} />
+          <Column gap={0} style={{ flexShrink: 1 }}>
+            <Text kind="strong">{text1}</Text>
+            {Boolean(text2) && (
+              <Text kind="small" numberOfLines={2}>
+                {text2}
+              </Text>
+            )}
+          </Column>
+        </Row>
+      </Tap>
+    </View>
+  );
+}
+
+const CONFIG = {
+  note: (params) => (
+    <Row style={{ maxWidth: '100%' }}>
+      <Note {...params} />
+    </Row>
+  ),
+};
+
+/** Toasts drop in below the header, so that they never cover Back. */
+export const Toasts = () => <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + 68} />;

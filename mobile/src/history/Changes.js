@@ -1,0 +1,58 @@
+import { differences } from '@outturn/domain/edits';
+import { Text } from '../components/Text';
+import { useWording } from '../i18n/wording';
+
+// History keeps a linked record by name, under the label of the field that links it.
+const LABELS = {
+  vesselName: 'vesselId',
+  contractReference: 'contractId',
+  loadPortName: 'loadPortId',
+  dischargePortName: 'dischargePortId',
+  destPortName: 'destPortId',
+  companyName: 'companyId',
+  cargoReference: 'cargoId',
+};
+const STATUS_GROUPS = ['batchStatus', 'invoiceStatus', 'vesselStatus', 'contractStatus'];
+
+const labelKey = (field) => `field.${LABELS[field] ?? field}`;
+
+function valueText(field, value, { unit, currency }, { t, has, format }) {
+  if (value === null || value.length === 0) return t('common.none');
+  if (typeof value === 'boolean') return t(value ? 'common.yes' : 'common.no');
+  if (field === 'lines')
+    return value.map(({ desc, amount }) => `${desc} ${format.number(amount)}`).join('; ');
+  if (field === 'outputs')
+    return value.map(({ product, qty }) => `${product} ${format.quantity(qty, unit)}`).join('; ');
+  if (field === 'routePlan') return t('vessel.waypoints', { count: value.length });
+  if (['total', 'paid'].includes(field)) return format.amount(value, currency);
+  if (typeof value === 'number') return unit ? format.quantity(value, unit) : format.number(value);
+  if (['eta', 'deliveredAt'].includes(field)) return format.instant(value);
+  if (/^laycan|Date$|^dueAt$/.test(field)) return format.date(value);
+  const groups =
+    { status: STATUS_GROUPS, stage: ['stage'], product: ['product'], role: ['role'], type: ['vesselType'] }[
+      field
+    ] ?? [];
+  const key = groups.map((group) => `${group}.${value}`).find(has);
+  return key ? t(key) : value;
+}
+
+/** What changed, a line for each field. `record` gives the unit and currency. */
+export function Changes({ changes, record }) {
+  const wording = useWording();
+  return changes.map(({ field, from, to }) => (
+    <Text key={field} kind="small">
+      {wording.t('fieldMessage', {
+        field: wording.t(labelKey(field === 'fileName' ? 'file' : field)),
+        message: '',
+      })}
+      {from !== null && `${valueText(field, from, record, wording)} → `}
+      <Text kind="smallStrong">{valueText(field, to, record, wording)}</Text>
+    </Text>
+  ));
+}
+
+export function ChangesBetween({ before, after }) {
+  const { has } = useWording();
+  const fields = Object.keys(after).filter((field) => has(labelKey(field)) && !/Id$|^documents$/.test(field));
+  return <Changes changes={differences(before, after, fields)} record={after} />;
+}

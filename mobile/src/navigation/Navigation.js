@@ -1,0 +1,87 @@
+import { may } from '@outturn/domain/access';
+import { alertText } from '@outturn/domain/alerts/text';
+import { NavigationContainer, StackActions, useNavigationContainerRef } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useUser } from '../account';
+import { Row } from '../components/layout';
+import { toast } from '../components/Toasts';
+import { useIsWide } from '../hooks/useIsWide';
+import { useWording } from '../i18n/wording';
+import { usePushes } from '../push/PushService';
+import { useRuntime } from '../runtime';
+import { alertLook, useOpenAlert } from '../screens/alerts/AlertRow';
+import { colour, fill } from '../theme';
+import { AREAS } from './areas';
+import { ADDRESSES, areaOf, RootStack } from './navigators';
+import { SCREENS } from './screens';
+import { Sidebar } from './Sidebar';
+
+/** Where to open: where this user was when their session ended, the dashboard after someone else, or else the link. */
+function startingState({ lastPlace, user }) {
+  if (!lastPlace) return undefined;
+  return lastPlace.userId === user.id ? lastPlace.state : { routes: [{ name: 'Home' }] };
+}
+
+export function Navigation() {
+  const { platform, session } = useRuntime();
+  const wording = useWording();
+  const user = useUser();
+  const isWide = useIsWide();
+  const { left, right } = useSafeAreaInsets();
+  const navigator = useNavigationContainerRef();
+  const [initialState] = useState(() => startingState(session.store.getState()));
+  const [linking] = useState({ prefixes: ['outturn://', platform.apiUrl], config: ADDRESSES });
+  const [screen, setScreen] = useState(null);
+
+  const openAlert = useOpenAlert((name, params) => navigator.dispatch(StackActions.push(name, params)));
+  const openArea = (name) => {
+    navigator.dispatch(StackActions.popTo('Home', AREAS[name].isTab ? { screen: name } : undefined));
+    if (!AREAS[name].isTab) navigator.navigate(name);
+  };
+  usePushes((alert) =>
+    toast.alert({
+      ...alertText(alert, wording),
+      ...alertLook(alert),
+      onOpen: () => (alert.targetId ? openAlert(alert) : openArea('Alerts')),
+    }),
+  );
+
+  function notePlace() {
+    setScreen(navigator.getCurrentRoute()?.name);
+    if (session.store.getState().user)
+      session.store.setState({ lastPlace: { userId: user.id, state: navigator.getRootState() } });
+  }
+
+  return (
+    <NavigationContainer
+      ref={navigator}
+      linking={linking}
+      initialState={initialState}
+      onReady={notePlace}
+      onStateChange={notePlace}
+      documentTitle={{
+        formatter: (_options, route) => `${wording.t(`area.${areaOf(route?.name)}`)} · Outturn`,
+      }}
+    >
+      <Row
+        grow
+        gap={0}
+        align="stretch"
+        style={{ paddingLeft: left, paddingRight: right, backgroundColor: colour.canvas }}
+      >
+        {isWide && (
+          <Sidebar
+            current={areaOf(screen)}
+            isCovered={Boolean(SCREENS[screen]?.isForm) && may(user, SCREENS[screen].may)}
+            onOpen={openArea}
+          />
+        )}
+        <View role="main" style={fill}>
+          <RootStack />
+        </View>
+      </Row>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,51 @@
+import { DOCUMENT_FILE_TYPES } from '@outturn/domain/documents/rules';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { shareAsync } from 'expo-sharing';
+import { Linking } from 'react-native';
+
+// "compatible" makes iOS give a JPEG where it keeps a HEIC.
+const PHOTO = { mediaTypes: ['images'], quality: 0.9, preferredAssetRepresentationMode: 'compatible' };
+
+function toFile({ assets }) {
+  if (!assets) return null;
+  const [{ uri, mimeType, fileName, fileSize, name = fileName ?? 'photo.jpg', size = fileSize }] = assets;
+  return {
+    name,
+    size,
+    part: { uri, name, type: mimeType ?? 'application/octet-stream' },
+    content: () => new File(uri).arrayBuffer(),
+  };
+}
+
+async function takePhoto() {
+  const { granted, canAskAgain } = await requestCameraPermissionsAsync();
+  if (granted) return toFile(await launchCameraAsync(PHOTO));
+  if (!canAskAgain) await Linking.openSettings();
+  return null;
+}
+
+const openedFiles = () => new Directory(Paths.cache, 'documents');
+
+export function removeOpenedFiles() {
+  if (openedFiles().exists) openedFiles().delete();
+}
+
+export const files = {
+  documentSources: {
+    camera: takePhoto,
+    photos: async () => toFile(await launchImageLibraryAsync(PHOTO)),
+    file: async () => toFile(await getDocumentAsync({ type: DOCUMENT_FILE_TYPES })),
+  },
+  chooseFeed: async () => toFile(await getDocumentAsync()),
+
+  async open({ fileName, fileType }, download) {
+    const bytes = new Uint8Array(await download());
+    removeOpenedFiles();
+    const file = new File(openedFiles(), fileName.replace(/[^\w.-]+/g, '_'));
+    file.create({ intermediates: true });
+    file.write(bytes);
+    await shareAsync(file.uri, { mimeType: fileType, dialogTitle: fileName });
+  },
+};

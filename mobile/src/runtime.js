@@ -1,0 +1,19 @@
+import { createContext, useContext } from 'react';
+import { useStore } from 'zustand';
+import { createHttp } from './api/http';
+import { createConnection } from './offline/connection';
+import { createSession } from './stores/session';
+
+export const RuntimeContext = createContext(null);
+
+/** What lives as long as the app does. `platform` is what the entry handed in. */
+export function createRuntime(platform) {
+  const connection = createConnection(() => http({ url: '/health' }));
+  const http = createHttp(platform, connection);
+  return { platform, connection, session: createSession(platform, http) };
+}
+
+export const useRuntime = () => useContext(RuntimeContext);
+export const usePlatform = () => useRuntime().platform;
+export const useSession = (select) => useStore(useRuntime().session.store, select);
+export const useIsOnline = () => useStore(useRuntime().connection.store, ({ isOnline }) => isOnline);

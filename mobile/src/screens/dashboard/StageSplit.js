@@ -1,0 +1,41 @@
+import { OPEN_STAGES } from '@outturn/domain/cargoes/stages';
+import { STAGES } from '@outturn/domain/vocabulary';
+import { Dot } from '../../components/Badge';
+import { SplitBar } from '../../components/bars';
+import { Grid, Row } from '../../components/layout';
+import { Tap } from '../../components/Tap';
+import { Text } from '../../components/Text';
+import { useWording } from '../../i18n/wording';
+import { useOpenArea } from '../../navigation/useAreas';
+import { STATUS_TONES } from '../../statusTones';
+import { TARGET, tones } from '../../theme';
+
+/** Of two stages that share a status colour, the earlier is paler. */
+const colourOf = (stage) => {
+  const tone = STATUS_TONES.stage[stage];
+  return tones[tone].solid + (STATUS_TONES.stage[STAGES[STAGES.indexOf(stage) + 1]] === tone ? '99' : '');
+};
+
+/** The bar leaves out closed cargoes, which in time would squeeze the open ones to nothing. */
+export function StageSplit({ counts }) {
+  const { t, format } = useWording();
+  const open = useOpenArea();
+  return (
+    <>
+      <SplitBar parts={OPEN_STAGES.map((stage) => ({ value: counts[stage], colour: colourOf(stage) }))} />
+      <Grid columns={2} gap={0}>
+        {STAGES.map((stage) => (
+          <Tap key={stage} onPress={() => open('Cargoes', { preset: stage })}>
+            <Row gap={6} style={{ minHeight: TARGET, paddingRight: 4 }}>
+              <Dot colour={colourOf(stage)} />
+              <Text kind="strong" style={{ flexShrink: 0 }}>
+                {format.number(counts[stage])}
+              </Text>
+              <Text tone="secondary">{t(`stage.${stage}`)}</Text>
+            </Row>
+          </Tap>
+        ))}
+      </Grid>
+    </>
+  );
+}

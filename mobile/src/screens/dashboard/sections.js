@@ -1,0 +1,81 @@
+import { alertText } from '@outturn/domain/alerts/text';
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { IconTile } from '../../components/Icon';
+import { Grid, Ruled } from '../../components/layout';
+import { LinkRow } from '../../components/LinkRow';
+import { Tap } from '../../components/Tap';
+import { Text } from '../../components/Text';
+import { useWording } from '../../i18n/wording';
+import { useAreas, useOpenArea } from '../../navigation/useAreas';
+import { outlined } from '../../theme';
+import { alertLook, useOpenAlert } from '../alerts/AlertRow';
+
+export function NeedsAttention({ items }) {
+  const wording = useWording();
+  const open = useOpenAlert(useNavigation().navigate);
+  if (items.length === 0) return null;
+  return (
+    <Card label={wording.t('dashboard.attention')}>
+      <Ruled>
+        {items.map((item, index) => {
+          const { title, body } = alertText(item, wording);
+          return (
+            <LinkRow
+              key={index}
+              {...alertLook(item)}
+              title={title}
+              detail={body}
+              onPress={() => open(item)}
+            />
+          );
+        })}
+      </Ruled>
+    </Card>
+  );
+}
+
+/** The areas that have no tab. */
+export function Shortcuts() {
+  const open = useOpenArea();
+  const areas = useAreas()
+    .filter(({ isTab }) => !isTab)
+    .slice(0, 6);
+  return (
+    <Grid columns={3}>
+      {areas.map(({ name, icon, label }) => (
+        <Tap
+          key={name}
+          onPress={() => open(name)}
+          style={{ ...outlined, flexGrow: 1, alignItems: 'center', gap: 6, paddingVertical: 12 }}
+        >
+          <IconTile name={`${icon}-outline`} />
+          <Text kind="smallStrong" align="center">
+            {label}
+          </Text>
+        </Tap>
+      ))}
+    </Grid>
+  );
+}
+
+export function Preview({ label, area, filters, emptyText, children }) {
+  const { t } = useWording();
+  const open = useOpenArea();
+  return (
+    <Card
+      label={label}
+      aside={
+        <Button
+          kind="link"
+          label={t('common.viewAll')}
+          name={`${t('common.viewAll')}: ${label}`}
+          onPress={() => open(area, filters)}
+        />
+      }
+    >
+      {children || <Text tone="secondary">{emptyText}</Text>}
+    </Card>
+  );
+}

@@ -1,0 +1,66 @@
+import { LegendRow, SplitBar } from '../../components/bars';
+import { Card } from '../../components/Card';
+import { Figure } from '../../components/facts';
+import { Column, Grid } from '../../components/layout';
+import { Loaded } from '../../components/Loaded';
+import { Text } from '../../components/Text';
+import { useRead } from '../../hooks/reads';
+import { useIsWide } from '../../hooks/useIsWide';
+import { useWording } from '../../i18n/wording';
+import { invoices } from '../../services/invoices';
+import { colour, tones } from '../../theme';
+
+const BAND_COLOURS = {
+  notDue: colour.accent,
+  days1to30: tones.amber.solid,
+  days31to60: tones.red.solid,
+  over60: tones.red.text,
+};
+
+function TotalCard({ total: { currency, outstanding, count, ageing } }) {
+  const { t, format } = useWording();
+  const bands = Object.entries(BAND_COLOURS)
+    .map(([band, dot]) => ({ band, value: ageing[band], colour: dot }))
+    .filter(({ value }) => value);
+  return (
+    <Card
+      label={t('invoice.outstandingIn', { currency })}
+      aside={<Text kind="small">{t('invoice.count', { count })}</Text>}
+      style={{ flexGrow: 1, gap: 8 }}
+    >
+      <Figure>{format.amount(outstanding, currency)}</Figure>
+      <SplitBar parts={bands} height={8} />
+      <Column gap={2}>
+        {bands.map(({ band, value, colour: dot }) => (
+          <LegendRow
+            key={band}
+            colour={dot}
+            label={t(`ageing.${band}`)}
+            value={format.amount(value, currency)}
+          />
+        ))}
+      </Column>
+    </Card>
+  );
+}
+
+/** What is outstanding on one side, for each currency. Currencies are never added together. */
+export function Totals({ kind, companyId }) {
+  const { t } = useWording();
+  const isWide = useIsWide();
+  const query = useRead(invoices.totals({ companyId }));
+  const totals = query.data?.items.filter((total) => total.kind === kind) ?? [];
+  if (totals.length === 0)
+    return (
+      <Card label={t('invoice.outstanding')}>
+        <Loaded query={query}>{() => <Text tone="secondary">{t('invoice.nothingOutstanding')}</Text>}</Loaded>
+      </Card>
+    );
+  return (
+    <Grid columns={isWide ? 3 : 1}>
+      {totals.map((total) => (
+        <TotalCard key={total.currency} total={total} />
+      ))}
+    </Grid>
+  );
+}

@@ -1,0 +1,51 @@
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useRead } from '../../hooks/reads';
+import { frameOf, pointOf, voyageLines } from '../../maps/scene';
+import { vessels as vesselService } from '../../services/vessels';
+
+const AROUND_ONE_PLACE = 24;
+
+/** What the Map tab draws for its filters and its chosen vessel or port, and where it looks. */
+export function useFleetScene({ status, product, chosen }) {
+  const query = useRead(vesselService.fleet());
+  const fleet = query.data;
+  const vessels = useMemo(
+    () =>
+      fleet?.vessels.filter(
+        (vessel) => (!status || vessel.status === status) && (!product || vessel.products.includes(product)),
+      ) ?? [],
+    [fleet, status, product],
+  );
+  const place = (chosen?.kind === 'port' ? fleet?.ports : vessels)?.find(({ id }) => id === chosen?.id);
+
+  const vesselId = chosen?.kind === 'vessel' && place?.id;
+  const vessel = useRead(vesselService.one(vesselId)).data;
+  const track = useRead(vesselService.track(vesselId)).data;
+  const lines = useMemo(
+    () => [
+      ...vessels.filter(({ id }) => id !== vessel?.id).flatMap((other) => voyageLines(other, null, true)),
+      ...(vessel ? voyageLines(vessel, track) : []),
+    ],
+    [vessels, vessel, track],
+  );
+
+  // The map stays where the user left it while ships move. It is framed anew only for another question.
+  const [frame, setFrame] = useState(() => frameOf(vessels.map(pointOf)));
+  const showAll = () =>
+    setFrame(frameOf((vessels.length > 0 ? vessels : (fleet?.ports ?? [])).map(pointOf), AROUND_ONE_PLACE));
+  const showPoint = (point) => setFrame(frameOf([point], AROUND_ONE_PLACE));
+  const onFilters = useEffectEvent(showAll);
+  const onChosen = useEffectEvent(() => place && chosen.isFromElsewhere && showPoint(pointOf(place)));
+  const isLoaded = Boolean(fleet);
+  useEffect(() => void onFilters(), [isLoaded, status, product]);
+  useEffect(() => void onChosen(), [isLoaded, chosen]);
+
+  return {
+    query,
+    place,
+    showAll,
+    showPoint,
+    setFrame,
+    scene: { vessels, ports: fleet?.ports, lines, frame, chosenId: place?.id },
+  };
+}

@@ -1,0 +1,3 @@
+import { collection } from './requests';
+
+export const batches = collection('batch', '/batches');

@@ -1,0 +1,3 @@
+import { collection } from './requests';
+
+export const contracts = collection('contract', '/contracts');

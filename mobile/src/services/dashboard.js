@@ -1,0 +1,3 @@
+import { read } from './requests';
+
+export const dashboard = () => read('dashboard', null, '/dashboard');

@@ -1,0 +1,6 @@
+import { collection, read } from './requests';
+
+export const ports = {
+  ...collection('port', '/ports'),
+  timeZones: () => read('timeZone', null, '/time-zones'),
+};

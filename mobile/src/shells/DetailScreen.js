@@ -1,0 +1,54 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useAccount } from '../account';
+import { Button } from '../components/Button';
+import { Failure, Skeleton } from '../components/Loaded';
+import { useRead } from '../hooks/reads';
+import { useIsWide } from '../hooks/useIsWide';
+import { useWording } from '../i18n/wording';
+import { RecordHeader } from './headers';
+import { Freshness, PageScroll, TwoColumns } from './page';
+
+/**
+ * The screen of the record in the address. `heading(record)` gives `{ title, subtitle, isEditable }`; `Body`
+ * and `Actions` get the record once it is there.
+ */
+export function DetailScreen({ service, heading, Body, Actions }) {
+  const navigation = useNavigation();
+  const { name, params } = useRoute();
+  const { t } = useWording();
+  const { refresher } = useAccount();
+  const isWide = useIsWide();
+  const query = useRead(service.one(params.id));
+  const record = query.data;
+  const { title, subtitle, isEditable } = record
+    ? heading(record)
+    : { title: query.error ? 'Outturn' : t('common.loading') };
+
+  return (
+    <>
+      <RecordHeader title={title} subtitle={subtitle}>
+        {isEditable && (
+          <Button
+            writes
+            kind={isWide ? 'outline' : 'bare'}
+            iconOnly={!isWide}
+            icon="create-outline"
+            label={t('common.edit')}
+            onPress={() => navigation.navigate(`${name}Edit`, params)}
+          />
+        )}
+      </RecordHeader>
+      <Freshness query={query} />
+      <PageScroll onRefresh={() => refresher.afterWrite({ kind: 'resync' })}>
+        {record && <Body record={record} />}
+        {!record &&
+          (query.error ? (
+            <Failure query={query} />
+          ) : (
+            <TwoColumns main={<Skeleton cards={2} height={200} />} side={<Skeleton />} />
+          ))}
+      </PageScroll>
+      {record && Actions && <Actions record={record} />}
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+/** The colour of each status, by the group under which its wording stands. */
+export const STATUS_TONES = {
+  stage: {
+    nominated: 'grey',
+    vessel_assigned: 'amber',
+    loading: 'amber',
+    in_transit: 'blue',
+    offshore_storage: 'blue',
+    at_terminal: 'navy',
+    refining: 'navy',
+    delivered: 'green',
+    cancelled: 'red',
+  },
+  vesselStatus: {
+    laden_voyage: 'navy',
+    ballast: 'blue',
+    at_anchor: 'amber',
+    berthed: 'green',
+    offshore_storage: 'red',
+    idle: 'grey',
+  },
+  batchStatus: { scheduled: 'grey', processing: 'blue', paused: 'amber', completed: 'green' },
+  contractStatus: { active: 'green', closed: 'grey' },
+  invoiceStatus: {
+    draft: 'grey',
+    issued: 'blue',
+    part_paid: 'amber',
+    overdue: 'red',
+    paid: 'green',
+    void: 'grey',
+  },
+  severity: { critical: 'red', warning: 'amber', info: 'blue' },
+  role: {
+    customer_viewer: 'grey',
+    customer_finance: 'grey',
+    ops_staff: 'blue',
+    finance_staff: 'blue',
+    admin: 'navy',
+  },
+};
