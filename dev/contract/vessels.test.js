@@ -26,7 +26,8 @@ describeContract('vessels', (w) => {
     expect((await refusalOf(report(vessel, 91))).field).toBe('lat');
     expect((await refusalOf(report(vessel, null))).message).toBe('Latitude: This is required');
     await report(vessel, 20, { reportedAt, speedKn: 102.3, heading: 511 });
-    await report(vessel, 21, { reportedAt });
+    await report(vessel, 20, { reportedAt });
+    expect((await refusalOf(report(vessel, 21, { reportedAt }))).code).toBe('otherReport');
     await report(vessel, 19, { reportedAt: fromNow(-2 * HOUR) });
     expect(await read(vessel)).toMatchObject({
       lat: 20,
@@ -57,6 +58,23 @@ describeContract('vessels', (w) => {
     expect((await refusalOf(edit(vessel, { eta: base, reason: null }))).code).toBe('reasonRequired');
   });
 
+  it('counts from the announced ETA after it was cleared, and tells a new follower only what it may know', async () => {
+    const eta = fromNow(DAY);
+    const vessel = await w.make.vessel({ eta });
+    const titles = async (client) =>
+      (await client.items('/alerts'))
+        .filter(({ targetId }) => targetId === vessel.id)
+        .map(({ title }) => title.split(': ')[1]);
+    await edit(vessel, { eta: shifted(eta, 5 * HOUR) });
+    await w.make.cargo({ vesselId: vessel.id });
+    await edit(vessel, { eta: shifted(eta, 7 * HOUR) });
+    await edit(vessel, { eta: null });
+    await edit(vessel, { eta: shifted(eta, 17 * HOUR) });
+    await w.ops.post(`/vessels/${vessel.id}/milestones`, { kind: 'departed', at: fromNow(-DAY) });
+    expect(await titles(w.ops)).toEqual(['Departed', 'ETA 10 h later', 'ETA 7 h later']);
+    expect(await titles(w.viewerA)).toEqual(['ETA 10 h later', 'ETA 2 h later']);
+  });
+
   it('shows the ETA as a cargo’s only when bound for one of its ports', async () => {
     const eta = fromNow(DAY);
     const vessel = await w.make.vessel({ eta });
@@ -64,6 +82,8 @@ describeContract('vessels', (w) => {
     expect(cargo.eta).toBeNull();
     await edit(vessel, { destPortId: w.to.id });
     expect(await w.viewerA.get(`/cargoes/${cargo.id}`)).toMatchObject({ eta, etaPortName: 'Rotterdam' });
+    await edit(vessel, { destPortId: w.from.id });
+    expect((await w.make.cargoAt('at_terminal', { vesselId: vessel.id })).eta).toBeNull();
   });
 
   it('tells two customers on one vessel nothing of each other, of the voyage before or of the one after', async () => {
@@ -123,7 +143,7 @@ describeContract('vessels', (w) => {
         SOG: 12.5,
       },
       { imo: vessel.imo, reportedAt: '2024-03-01T12:00:00Z', lat: null, lon: 2 },
-      { imo: '9999999', reportedAt: '2024-03-01T12:00:00Z', lat: 1, lon: 2 },
+      { imo: '9382061', mmsi: '244000111', reportedAt: '2024-03-01T12:00:00Z', lat: 1, lon: 2 },
       null,
     ];
     expect(await w.ops.post('/positions', rows)).toMatchObject({
@@ -133,7 +153,7 @@ describeContract('vessels', (w) => {
       skipped: 2,
       problems: [
         { line: 3, message: 'No position' },
-        { line: 4, message: 'No vessel has the number IMO 9999999' },
+        { line: 4, message: 'No vessel has the number IMO 9382061' },
         { line: 5 },
       ],
     });

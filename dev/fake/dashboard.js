@@ -20,7 +20,7 @@ export default {
     const details = cargoes.all(call).map(({ id }) => getCargo(call, id));
     const causes = {
       fullTanks: tanks.all(call),
-      silent: vessels.all(call).flatMap((vessel) => vesselSilent({ ...vessel, followerIds: [] }, now)),
+      silent: vessels.all(call).flatMap((vessel) => vesselSilent(vessel, now)),
       withoutVessel: details.filter(({ vesselId }) => !vesselId).flatMap((cargo) => laycanNear(cargo, now)),
       missingDocuments: details.flatMap((cargo) => documentAlerts(cargo, now)),
       overdue: may(user, 'readFinance') ? invoices.all(call).flatMap(invoiceOverdue) : [],

@@ -8,9 +8,12 @@ export const followerIds = (call, vesselId) => [
   ...new Set(cargoesAboard(call, vesselId).map(({ companyId }) => companyId)),
 ];
 
+export const linkedSince = (call, vesselId, companyId) =>
+  cargoesAboard(call, vesselId)
+    .filter((cargo) => cargo.companyId === companyId)
+    .map(({ linkedAt }) => linkedAt[vesselId])
+    .sort()[0];
+
 /** The instant from which the caller follows a vessel, which for staff is always, or undefined. */
-export function followedSince(call, vesselId) {
-  if (!isCustomer(call.user)) return '1970-01-02T00:00:00.000Z';
-  const own = cargoesAboard(call, vesselId).filter(({ companyId }) => companyId === call.user.companyId);
-  return own.map(({ linkedAt }) => linkedAt[vesselId]).sort()[0];
-}
+export const followedSince = (call, vesselId) =>
+  isCustomer(call.user) ? linkedSince(call, vesselId, call.user.companyId) : '1970-01-02T00:00:00.000Z';

@@ -2,7 +2,14 @@ import { tankNearlyFull } from '@outturn/domain/alerts/rules/tankNearlyFull';
 import { staffAnd } from '@outturn/domain/api/live';
 import { changesIn } from '@outturn/domain/edits';
 import { greatest, least, negated, sum } from '@outturn/domain/numbers/exact';
-import { heldQty, planCorrection, planMovement, signedQty } from '@outturn/domain/tanks/movements';
+import {
+  bookingTime,
+  heldQty,
+  planCorrection,
+  planMovement,
+  signedQty,
+  stands,
+} from '@outturn/domain/tanks/movements';
 import { chartDates, closingLevels, monthSummary } from '@outturn/domain/tanks/periods';
 import { checkTankEdit, planTank, withSpace } from '@outturn/domain/tanks/rules';
 import { raise } from './alerts.js';
@@ -119,7 +126,7 @@ function post(call, tank, entries) {
 function recordMovement(call, tank = tanks.get(call), input = call.body) {
   const context = {
     cargo: cargoes.find(call, input.cargoId),
-    extremesOf: extremesSince(call, tank.id, (input.at ?? call.now) + call.newId()),
+    extremesOf: extremesSince(call, tank.id, bookingTime(input, call.now) + call.newId()),
     now: call.now,
   };
   return post(call, tank, [planMovement(tank, input, context)]);
@@ -168,7 +175,10 @@ export default {
   'GET /tanks/:id/movements'(call) {
     const ledger = ledgerOf(call, tanks.get(call).id);
     return pageOf(
-      ledger.map((movement, index) => ({ ...movement, balanceAfter: net(ledger.slice(index)) })),
+      ledger.map((movement, index) => ({
+        ...movement,
+        balanceAfter: stands(movement) ? net(ledger.slice(index)) : null,
+      })),
       call.query,
     );
   },
@@ -195,12 +205,21 @@ export default {
       .reverse()
       .map(({ id: tankId, name, terminalName }) => {
         const flows = inAndOut(movements.select(call, { tankId, cargoId }));
+        const own = ledgerOf(call, tankId)
+          .filter((entry) => entry.companyId === companyId)
+          .reverse();
+        const arrivals = distinct(own, (entry) => entry.cargoId).filter(Boolean);
+        const later = arrivals.slice(arrivals.indexOf(cargoId) + 1);
         return {
           tankId,
           name,
           terminalName,
           ...flows,
-          heldQty: heldQty(flows, net(movements.select(call, { tankId, companyId }))),
+          heldQty: heldQty(
+            flows,
+            net(own),
+            sum(later.map((id) => greatest(net(own.filter((entry) => entry.cargoId === id)), 0))),
+          ),
         };
       });
     return wholeList(holdings.filter(({ inQty, outQty }) => inQty || outQty));

@@ -7,7 +7,7 @@ import { rowOfObject } from '@outturn/domain/positions/columns';
 import { importPositions } from '@outturn/domain/positions/import';
 import { isFuture } from '@outturn/domain/time';
 import {
-  checkVesselEdit,
+  checkSameReport,
   planEta,
   planMilestone,
   planPosition,
@@ -16,7 +16,7 @@ import {
 import { csvRows } from '@outturn/server/positions/csvRows';
 import { raise } from './alerts.js';
 import { cargoes, withCargoReference } from './cargoes.js';
-import { cargoesAboard, followedSince, followerIds } from './following.js';
+import { cargoesAboard, followedSince, followerIds, linkedSince } from './following.js';
 import { historyOf, keepHistory } from './history.js';
 import { portName, ports } from './ports.js';
 import { nulls, ownCompany, pageOf, table, without } from './table.js';
@@ -25,7 +25,12 @@ const NO_STATE = nulls(
   'mmsi status lat lon speedKn heading positionAt eta destPortId destPortName createdAt version',
 );
 
-const followed = (call, vessel) => ({ ...vessel, followerIds: followerIds(call, vessel.id) });
+const followed = (call, vessel) => ({
+  ...vessel,
+  followedSince: Object.fromEntries(
+    followerIds(call, vessel.id).map((companyId) => [companyId, linkedSince(call, vessel.id, companyId)]),
+  ),
+});
 const audience = (vessel, call) => staffAnd(...followerIds(call, vessel.id));
 
 function isSinceLink(call, { vesselId, recordedAt }, at) {
@@ -40,7 +45,7 @@ export const vessels = table('vessel', {
   visible: ({ id }, call) =>
     followedSince(call, id) || cargoes.all(call, ({ linkedAt }) => linkedAt[id]).length > 0,
   present: (vessel, call) => ({
-    ...without(vessel, 'routePlan announcedEta'),
+    ...without(vessel, 'routePlan announcedEta announcedAt'),
     destPortName: portName(call, vessel.destPortId),
     ...(!followedSince(call, vessel.id) && NO_STATE),
   }),
@@ -109,7 +114,12 @@ export default {
   }),
   'GET /vessels': vessels.page,
   'POST /vessels'(call) {
-    const after = vessels.add(call, { ...call.body, announcedEta: call.body.eta, createdAt: call.now });
+    const after = vessels.add(call, {
+      ...call.body,
+      announcedEta: call.body.eta,
+      announcedAt: call.now,
+      createdAt: call.now,
+    });
     if (after.eta) keepHistory(call, VOYAGE_HISTORY_FIELDS, { before: {}, after });
     return getVessel(call, after.id);
   },
@@ -117,12 +127,13 @@ export default {
   'PATCH /vessels/:id'(call) {
     const before = getVessel(call);
     const changes = changesIn(before, call.body);
-    checkVesselEdit(before, changes, call.body.reason);
-    const { announcedEta, slippedFrom } =
-      'eta' in changes ? planEta(vessels.stored(call, before.id), changes.eta) : {};
-    const after = vessels.update(call, { ...changes, ...('eta' in changes && { announcedEta }) });
+    const { announced, slip } = planEta(vessels.stored(call, before.id), changes, {
+      reason: call.body.reason,
+      now: call.now,
+    });
+    const after = vessels.update(call, { ...changes, ...announced });
     keepHistory(call, VOYAGE_HISTORY_FIELDS, { before, after });
-    raise(call, etaChanged(followed(call, after), slippedFrom, call.body.reason));
+    raise(call, etaChanged(followed(call, after), slip));
     return getVessel(call);
   },
   'DELETE /vessels/:id': vessels.remove,
@@ -132,7 +143,10 @@ export default {
   'POST /vessels/:id/positions'(call) {
     const report = planPosition(vessels.get(call).id, call.body, call.now);
     storeReport(call, report, 'manual');
-    return trackOf(call).find(({ reportedAt }) => reportedAt === report.reportedAt);
+    return checkSameReport(
+      report,
+      trackOf(call).find(({ reportedAt }) => reportedAt === report.reportedAt),
+    );
   },
   'GET /vessels/:id/milestones': milestones.pageOf(vessels, 'vesselId'),
   'POST /vessels/:id/milestones'(call) {

@@ -13,14 +13,18 @@ export const toEveryone = (alert) => [
   { ...alert, companyId: null, desks: ['operations', 'finance'], allCompanies: true },
 ];
 
-/** Each follower gets a copy of its own, so that none learns of another. */
-export const toFollowersAndOperations = (vessel, alert) => {
-  const about = { ...alert, targetType: 'vessel', targetId: vessel.id };
-  return [
-    ...toCompanyAndOperations(null, about),
-    ...vessel.followerIds.map((companyId) => ({ ...about, companyId, desks: [] })),
-  ];
-};
+/**
+ * Each follower gets a copy of its own, so that none learns of another. `versionFor(since)` gives the alert, if
+ * any, for a follower who may know nothing from before that time.
+ */
+export function toFollowersAndOperations(vessel, alert, versionFor = () => alert) {
+  const target = { targetType: 'vessel', targetId: vessel.id };
+  const copies = Object.entries(vessel.followedSince ?? {}).flatMap(([companyId, since]) => {
+    const copy = versionFor(since);
+    return copy ? { ...copy, ...target, companyId, desks: [] } : [];
+  });
+  return [...toCompanyAndOperations(null, { ...alert, ...target }), ...copies];
+}
 
 export const audienceOf = ({ category, desks, companyId, allCompanies }) => ({
   permission: category === 'financial' ? 'readFinance' : 'readOperations',

@@ -242,7 +242,7 @@ export const movement = record({
   actorName: text,
   ...orNull({ ...ofCargo, correctsId: id, reason: text }),
 });
-export const ledgerLine = movement.extend({ balanceAfter: total });
+export const ledgerLine = movement.extend({ balanceAfter: total.nullable() });
 export const monthSummary = record({ month: text, opening: total, in: total, out: total, closing: total });
 export const closingLevel = record({ date, level: total });
 

@@ -47,6 +47,7 @@ function closedCargoProblem(cargo, changes, reason) {
   if (isOpen(cargo) || isEmpty(changes)) return null;
   const frozen = Object.keys(changes).find((field) => !QUANTITIES.includes(field));
   if (frozen) return problem('cargoClosed', frozen);
+  if (changes.loadedQty === null && cargo.stage === 'delivered') return problem('required', 'loadedQty');
   return !reason && problem('reasonRequired', 'reason');
 }
 
@@ -89,15 +90,14 @@ export function planCargoEdit(cargo, changes, { reason, contract, hasLinks, now 
   };
 }
 
-/** A vessel's ETA counts as the cargo's only while it is bound for one of the cargo's ports. */
+/** A vessel's ETA counts as the cargo's only while it is bound for one of the ports that the cargo has yet to reach. */
 function arrivalOf(cargo, vessel) {
-  const portName = {
-    [cargo.loadPortId]: cargo.loadPortName,
-    [cargo.dischargePortId]: cargo.dischargePortName,
-  }[vessel?.destPortId];
-  return isOpen(cargo) && portName && vessel.eta
-    ? { eta: vessel.eta, etaPortName: portName }
-    : { eta: null, etaPortName: null };
+  const ahead = {
+    ...(!cargo.stageDates.in_transit && { [cargo.loadPortId]: cargo.loadPortName }),
+    ...(!cargo.stageDates.at_terminal && { [cargo.dischargePortId]: cargo.dischargePortName }),
+  };
+  const etaPortName = isOpen(cargo) && vessel?.eta && ahead[vessel.destPortId];
+  return etaPortName ? { eta: vessel.eta, etaPortName } : { eta: null, etaPortName: null };
 }
 
 export const cargoDetail = (cargo, documents, vessel) => ({

@@ -239,6 +239,7 @@ export default {
     exceedsOutstanding: 'Only %{outstanding} is outstanding',
     alreadyReversed: 'This payment has already been reversed',
     feedColumns: 'No column was found for: %{columns}. The file must be CSV in UTF-8, with a header row',
+    otherReport: 'Another position is already stored for this time. Report the right one a minute later',
     feedNotArray: 'Send a JSON array of positions',
     feedDateOrder:
       'The date “%{value}” on line %{line} can be read both ways. Say whether the day or the month comes first (dateOrder: dmy or mdy)',

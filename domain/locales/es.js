@@ -239,6 +239,7 @@ export default {
     exceedsOutstanding: 'Solo quedan %{outstanding} pendientes',
     alreadyReversed: 'Este pago ya se revirtió',
     feedColumns: 'No se encontró columna para: %{columns}. El archivo debe ser CSV en UTF-8, con cabecera',
+    otherReport: 'Ya hay otra posición guardada para esa hora. Registre la correcta un minuto después',
     feedNotArray: 'Envíe una lista JSON de posiciones',
     feedDateOrder:
       'La fecha «%{value}» de la línea %{line} admite dos lecturas. Indique si va primero el día o el mes (dateOrder: dmy o mdy)',

@@ -243,6 +243,8 @@ export default {
     alreadyReversed: 'Ce paiement a déjà été contre-passé',
     feedColumns:
       'Aucune colonne trouvée pour : %{columns}. Le fichier doit être un CSV en UTF-8, avec en-tête',
+    otherReport:
+      'Une autre position est déjà enregistrée à cette heure. Saisissez la bonne une minute plus tard',
     feedNotArray: 'Envoyez un tableau JSON de positions',
     feedDateOrder:
       'La date « %{value} » à la ligne %{line} se lit de deux façons. Précisez si le jour ou le mois vient en premier (dateOrder : dmy ou mdy)',

@@ -1,6 +1,6 @@
 import { readCoordinate } from '../geo/coordinates.js';
 import { isFuture } from '../time.js';
-import { bareImo, isImo } from '../vessels/numbers.js';
+import { bareImo, hasValidCheckDigit, isImo } from '../vessels/numbers.js';
 import { usableHeading, usableSpeed } from '../vessels/rules.js';
 import { readTime } from './times.js';
 
@@ -12,13 +12,13 @@ const decimal = (cell) => (cell === '' ? NaN : Number(cell.replace(',', '.')));
 // A spreadsheet or a data frame may have saved an identifier as 9382061.0.
 const identifier = (cell) => bareImo(cell).replace(/\.0$/, '');
 
-/** Finds a row's vessel by its IMO number, else by its MMSI. */
+/** Finds a row's vessel by its IMO number, else by its MMSI. MMSIs change hands, so another ship's IMO number rules it out. */
 export function vesselFinder(fleet) {
   const byImo = new Map(fleet.map(({ imo, id }) => [imo, id]));
   const byMmsi = new Map(fleet.map(({ mmsi, id }) => [mmsi, id]));
   return (cells) => {
     const [imo, mmsi] = [identifier(cells.imo), identifier(cells.mmsi)];
-    const vesselId = byImo.get(imo) ?? byMmsi.get(mmsi);
+    const vesselId = byImo.get(imo) ?? (isImo(imo) && hasValidCheckDigit(imo) ? null : byMmsi.get(mmsi));
     if (vesselId) return { vesselId };
     if (isImo(imo)) return { fault: 'unknownVessel', value: `IMO ${imo}` };
     return /^\d{7,9}$/.test(mmsi) ? { fault: 'unknownVessel', value: `MMSI ${mmsi}` } : { fault: 'noVessel' };

@@ -4,6 +4,9 @@ import { futureInstant } from '../time.js';
 
 export const signedQty = ({ direction, qty }) => (direction === 'in' ? qty : negated(qty));
 
+/** A time a little ahead comes from a fast clock. Booked as given, its stock could not be drawn until then. */
+export const bookingTime = ({ at }, now) => (at && at < now ? at : now);
+
 export const ownerOf = (tank, cargo, chosenId) => cargo?.companyId ?? tank.companyId ?? chosenId ?? null;
 
 /**
@@ -48,7 +51,7 @@ export function planMovement(tank, input, { cargo, extremesOf, now }) {
     kind: 'movement',
     direction,
     qty,
-    at: input.at ?? now,
+    at: bookingTime(input, now),
     correctsId: null,
     reason: null,
   };
@@ -83,6 +86,12 @@ export function planCorrection(tank, original, { reason, qty }, extremes) {
   return entries;
 }
 
-/** What is left of a cargo in a tank. Stock drawn without naming the cargo limits it too. */
-export const heldQty = ({ inQty, outQty }, ownerStock) =>
-  least(greatest(minus(inQty, outQty), 0), ownerStock);
+/**
+ * What is left of a cargo in a tank. Stock drawn without naming a cargo comes out of the oldest, so the
+ * owner's stock belongs first to the cargoes that arrived later.
+ */
+export const heldQty = ({ inQty, outQty }, ownerStock, ofLaterCargoes) =>
+  greatest(least(minus(inQty, outQty), minus(ownerStock, ofLaterCargoes)), 0);
+
+/** A corrected entry and its reversal cancel out, so no balance ever stood after either. */
+export const stands = ({ corrected, kind }) => !corrected && kind !== 'reversal';

@@ -20,20 +20,21 @@ export const isSilent = (vessel, now) =>
   vessel.status !== 'idle' &&
   millisecondsBetween(vessel.positionAt ?? vessel.createdAt, now) >= SILENCE_LIMIT;
 
-export function checkVesselEdit(vessel, changes, reason) {
-  refuseIfAny(['eta' in changes && vessel.eta && !reason && problem('reasonRequired', 'reason')]);
-}
-
 /**
- * What a new ETA means for followers: `slippedFrom` is the ETA to announce a change from, if one is due,
- * and `announcedEta` what they know afterwards.
+ * What changes to a vessel mean for its ETA: the `slip` to announce, if there is one, and what to store as
+ * `announced`. That outlives a cleared ETA, until another destination begins a new voyage.
  */
-export function planEta({ eta: previous, announcedEta }, eta) {
-  if (!previous || !eta) return { announcedEta: eta, slippedFrom: null };
-  const slippedFrom =
-    [announcedEta, previous].find((known) => Math.abs(millisecondsBetween(known, eta)) > ETA_TOLERANCE) ??
-    null;
-  return { announcedEta: slippedFrom ? eta : announcedEta, slippedFrom };
+export function planEta({ eta: previous, announcedEta, announcedAt }, changes, { reason, now }) {
+  const { eta = previous } = changes;
+  const known = 'destPortId' in changes && !(previous && eta) ? null : announcedEta;
+  refuseIfAny([eta !== previous && (previous || known) && !reason && problem('reasonRequired', 'reason')]);
+
+  const isFar = (other) => eta && other && Math.abs(millisecondsBetween(other, eta)) > ETA_TOLERANCE;
+  const from = [known, previous].find(isFar);
+  return {
+    slip: from && { from, previous, eta, announcedAt, reason },
+    announced: from || !known ? { announcedEta: eta, announcedAt: now } : {},
+  };
 }
 
 export function planMilestone(vessel, input, { cargo, now }) {
@@ -54,4 +55,10 @@ export function planMilestone(vessel, input, { cargo, now }) {
 export function planPosition(vesselId, { reportedAt, ...input }, now) {
   refuseIfAny([futureInstant('reportedAt', reportedAt, now)]);
   return { vesselId, speedKn: null, heading: null, ...input, reportedAt: reportedAt ?? now };
+}
+
+/** A report is stored once. Another position for the same time must not pass as saved. */
+export function checkSameReport({ lat, lon }, stored) {
+  refuseIfAny([(stored.lat !== lat || stored.lon !== lon) && problem('otherReport', 'reportedAt')]);
+  return stored;
 }

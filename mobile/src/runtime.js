@@ -10,7 +10,9 @@ export const RuntimeContext = createContext(null);
 export function createRuntime(platform) {
   const connection = createConnection(() => http({ url: '/health' }));
   const http = createHttp(platform, connection);
-  return { platform, connection, session: createSession(platform, http) };
+  const session = createSession(platform, http);
+  connection.store.subscribe(({ isOnline }) => isOnline && session.settleSignOut());
+  return { platform, connection, session };
 }
 
 export const useRuntime = () => useContext(RuntimeContext);

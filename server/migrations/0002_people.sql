@@ -24,6 +24,9 @@ create table users (
   alerts_read_through bigint not null default 0,
   passkey_offered boolean not null default false,
   version int not null default 1,
+  -- What a request relies on knowing about its caller.
+  stamp text generated always as (
+    coalesce(role, '') || coalesce(company_id::text, '') || coalesce(locale, '') || email || name) stored,
   search text generated always as (searchable(name || ' ' || email)) stored
 );
 create index on users (company_id);

@@ -82,7 +82,7 @@ call allow('admin', 'select (id, name, created_at, last_used_at); insert; delete
 
 -- Starts a request's transaction as its user. The server remembers who a token belongs to, and this is what
 -- makes that safe: it fails if the sign-in has ended or the user has changed since.
-create function enter(sign_in uuid, user_version int, at text) returns void language plpgsql as $$
+create function enter(sign_in uuid, user_stamp text, at text) returns void language plpgsql as $$
 begin
   perform
     set_config('outturn.user', u.id::text, true),
@@ -91,7 +91,7 @@ begin
     set_config('role', 'outturn_' || coalesce(u.role, 'user'), true)
   from (
     select u.id, u.company_id, u.role from users u
-    where u.id = (select user_id from sign_ins where id = sign_in) and u.version = user_version and u.active
+    where u.id = (select user_id from sign_ins where id = sign_in) and u.stamp = user_stamp and u.active
       and (u.company_id is null or (select active from companies where id = u.company_id))
   ) u;
   if not found then

@@ -84,6 +84,7 @@ create index on cargoes (contract_id) include (company_id, stage, loaded_qty);
 create index on cargoes (delivered_at) where delivered_at is not null;
 create index on cargoes (laycan_start) where stage in ('nominated', 'vessel_assigned');
 create index on cargoes using gin (search gin_trgm_ops);
+create trigger company_fixed before update of company_id on cargoes for each row execute function refuse_change();
 
 -- One index serves a search by reference, grade, vessel or customer, so the names are copied onto the cargo.
 create function index_cargo() returns trigger language plpgsql as $$

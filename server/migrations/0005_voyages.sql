@@ -6,6 +6,7 @@ create table vessel_states (
   dest_port_id uuid references ports,
   eta timestamptz,
   announced_eta timestamptz,
+  announced_at timestamptz not null default request_time(),
   route_plan jsonb not null default '[]',
   lat latitude,
   lon longitude,
@@ -94,6 +95,6 @@ call allow('ops_staff', 'update', 'vessel_states');
 -- A feed key stores reports and moves markers, and reads only what that and the silence alert take.
 call allow('feed', 'insert; select (vessel_id, reported_at, lat, lon, speed_kn, heading)', 'positions', $$source = 'feed'$$);
 call allow('feed', 'select (id, name, imo)', 'vessels');
-call allow('feed', 'select (vessel_id, company_id, active)', 'vessel_links', 'active');
+call allow('feed', 'select (vessel_id, company_id, linked_at, active)', 'vessel_links', 'active');
 call allow('feed', 'select (id, mmsi, status, lat, lon, speed_kn, heading, position_at, heard_at, created_at); '
   'update (lat, lon, speed_kn, heading, position_at, heard_at)', 'vessel_states');

@@ -57,6 +57,7 @@ create table movements (
 );
 create index on movements (tank_id, at, slot, seq) include (company_id, net, kind);
 create index on movements (cargo_id) where cargo_id is not null;
+create index on movements (tank_id, company_id, cargo_id) include (at, slot, net) where cargo_id is not null;
 create unique index on movements (corrects_id, kind) where corrects_id is not null;
 create trigger unchangeable before update or delete or truncate on movements execute function refuse_change();
 
@@ -111,6 +112,7 @@ create table batches (
   completed_at timestamptz check ((completed_at is not null) = (status = 'completed')),
   version int not null default 1,
   search text generated always as ('rb-' || seq || ' rb' || seq) stored,
+  unique (id, company_id),
   foreign key (cargo_id, company_id, product, unit) references cargoes (id, company_id, product, unit)
 );
 create index on batches (company_id, seq);
@@ -121,4 +123,6 @@ call allow('customer', 'select', 'batches', 'company_id = (select caller_company
 call allow('staff', 'select', 'batches');
 call allow('ops_staff', 'insert; update', 'batches');
 
-alter table cargoes add foreign key (tank_id) references tanks, add foreign key (batch_id) references batches;
+alter table cargoes
+  add foreign key (tank_id, company_id) references tank_stocks,
+  add foreign key (batch_id, company_id) references batches (id, company_id);

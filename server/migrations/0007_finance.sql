@@ -27,8 +27,10 @@ create table invoices (
   unique (id, company_id, currency),
   foreign key (cargo_id, company_id) references cargoes (id, company_id)
 );
--- Receivables share one series. A payable's number is unique for the company that issued it.
-create unique index invoices_number_key on invoices (upper(number), (case kind when 'payable' then company_id::text else '' end));
+-- Receivables share one series. A payable's number is unique for the company that issued it, which chose it:
+-- one that was voided for a typo has to be entered again under the same number.
+create unique index invoices_number_key on invoices (upper(number), (case kind when 'payable' then company_id::text else '' end))
+  where kind = 'receivable' or state <> 'void';
 create index on invoices (company_id, seq);
 create index on invoices (state, seq);
 create index on invoices (cargo_id);

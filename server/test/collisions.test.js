@@ -55,6 +55,8 @@ it('numbers receivables without gaps or repeats, around one that was typed in', 
     .sort((a, b) => a - b);
   expect(numbers).toEqual(numbers.map((_, index) => index + 1));
 
+  const mistyped = await w.make.invoice({ kind: 'payable', number: '17' });
+  await w.finance.patch(`/invoices/${mistyped.id}`, { status: 'void', reason: 'Typo' });
   await w.make.invoice({ kind: 'payable', number: '17' });
   await w.make.invoice({ kind: 'payable', number: '17', companyId: w.b.id });
   expect((await refusalOf(w.make.invoice({ kind: 'payable', number: '17' }))).message).toBe(

@@ -46,14 +46,14 @@ function ScreenFrame({ name, children }) {
       {isAllowed ? (
         children
       ) : (
-        <>
+        <View testID="forbidden">
           <AreaHeader title={t(`area.${areaOf(name)}`)} />
           <Message
             icon="lock-closed-outline"
             title={t('failure.unavailable')}
             text={t('refusal.forbidden')}
           />
-        </>
+        </View>
       )}
     </View>
   );

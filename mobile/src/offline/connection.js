@@ -7,14 +7,13 @@ const PROBE_EVERY_MS = 3000;
 export function createConnection(probe) {
   const store = createStore(() => ({ isOnline: true }));
   const report = (isOnline) => isOnline !== store.getState().isOnline && store.setState({ isOnline });
-  const check = () => probe().catch(() => {});
-  const checkIfOffline = () => !store.getState().isOnline && check();
+  const checkIfOffline = () => !store.getState().isOnline && probe().catch(() => {});
 
   function watch() {
     // NetInfo would otherwise test the connection against a host of its own choosing.
     NetInfo.configure({ reachabilityShouldRun: () => false });
     const stopListening = NetInfo.addEventListener(({ isConnected }) =>
-      isConnected === false ? check() : checkIfOffline(),
+      isConnected === false ? report(false) : checkIfOffline(),
     );
     const timer = setInterval(checkIfOffline, PROBE_EVERY_MS);
     return () => {
@@ -23,5 +22,5 @@ export function createConnection(probe) {
     };
   }
 
-  return { store, report, check, watch };
+  return { store, report, watch };
 }

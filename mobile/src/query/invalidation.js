@@ -34,7 +34,11 @@ function moveMarkers(queryClient, changes) {
   );
   if (markers.size === 0) return;
   const moved = (vessels) =>
-    vessels.map((vessel) => (markers.has(vessel.id) ? { ...vessel, ...markers.get(vessel.id) } : vessel));
+    vessels.map((vessel) =>
+      markers.get(vessel.id)?.positionAt > (vessel.positionAt ?? '')
+        ? { ...vessel, ...markers.get(vessel.id) }
+        : vessel,
+    );
 
   for (const query of queryClient.getQueryCache().getAll()) {
     const { kind, id } = requestOf(query.queryKey);
@@ -73,7 +77,7 @@ export function createRefresher(queryClient, session) {
       while (waiting.length > 0) {
         const round = waiting;
         waiting = [];
-        await Promise.all([refresh(round), new Promise((resolve) => setTimeout(resolve, PAUSE_MS))]);
+        await Promise.allSettled([refresh(round), new Promise((resolve) => setTimeout(resolve, PAUSE_MS))]);
       }
       isRefreshing = false;
     },

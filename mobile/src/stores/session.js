@@ -80,8 +80,8 @@ export function createSession({ vault, afterSignOut }, http) {
     return withToken(config, token);
   }
 
-  /** Ends the sign-in on the server. If that cannot be reached, the next start tries again. */
   async function finishSignOut() {
+    if (!(await device.hasUnsentSignOut())) return;
     try {
       await withToken({ method: 'DELETE', url: '/session' }, (await renew()).token);
     } catch (error) {
@@ -90,14 +90,18 @@ export function createSession({ vault, afterSignOut }, http) {
     await Promise.all([device.setUnsentSignOut(false), vault?.clear()]);
   }
 
+  /** Tells the server of a sign-out that it has not heard of. This is tried at every chance until it has. */
+  const settleSignOut = () => (signingOut = Promise.allSettled([refreshing, signingOut]).then(finishSignOut));
+
   return {
     store,
+    settleSignOut,
     send,
     isCurrent,
 
     async start() {
       const user = await device.readOwner();
-      if (await device.hasUnsentSignOut()) signingOut = finishSignOut();
+      settleSignOut();
       store.setState({ isStarting: false, user });
     },
 
@@ -105,7 +109,7 @@ export function createSession({ vault, afterSignOut }, http) {
     requestChallenge: () => post('/session/challenge', {}),
 
     async signIn(credentials) {
-      await signingOut;
+      await settleSignOut();
       const session = await post('/session', { ...credentials, cookie: !vault });
       await device.setUnsentSignOut(false);
       await adopt(session, {
@@ -119,7 +123,7 @@ export function createSession({ vault, afterSignOut }, http) {
       token = null;
       setUser(null, { lastPlace: { userId: null }, expiredUserId: null });
       afterSignOut?.();
-      signingOut = Promise.allSettled([refreshing]).then(finishSignOut);
+      settleSignOut();
     },
 
     /** Takes a newer profile, unless it is about someone who has signed out meanwhile. */

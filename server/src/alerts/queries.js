@@ -20,7 +20,10 @@ export const alerts = collection({
   alias: 'a',
   select: sql`${ALERT}, not (${UNREAD}) as read`,
   order: newestFirst('a'),
-  filters: { category: isAnyOf('a.category'), unread: (isUnread) => (isUnread ? UNREAD : sql`true`) },
+  filters: {
+    category: isAnyOf('a.category'),
+    unread: (isUnread) => (isUnread ? UNREAD : sql`not (${UNREAD})`),
+  },
   present: (alert, { wording }) => presentAlert(alert, wording),
 });
 

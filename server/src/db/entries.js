@@ -16,4 +16,4 @@ const asFeed = asRole('feed', 'outturn_feed');
 export const asCaller = (user, now) =>
   user.role === 'feed'
     ? asFeed(now)
-    : { role: user.role ?? 'user', statement: sql`select enter(${user.signInId}, ${user.version}, ${now})` };
+    : { role: user.role ?? 'user', statement: sql`select enter(${user.signInId}, ${user.stamp}, ${now})` };

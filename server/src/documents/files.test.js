@@ -24,6 +24,15 @@ it('judges a file by its content, and gives a PDF back byte for byte', async () 
   });
 });
 
+it('keeps an invoice copy’s own file name from those who may not open it', async () => {
+  const cargo = await w.make.cargo({ documents: [{ type: 'invoice_copy' }] });
+  await w.ops.put(
+    `/documents/${cargo.documents[0].id}/file`,
+    uploadOf(await pdfOf('Invoice'), 'USD 81,250,000.pdf'),
+  );
+  expect((await w.viewerA.get(`/cargoes/${cargo.id}`)).documents[0].fileName).toBe(`${cargo.reference}.pdf`);
+});
+
 it('turns a photo upright and drops its location', async () => {
   const path = await newPath();
   const taken = await photo()

@@ -1,3 +1,4 @@
+import { extname } from 'node:path';
 import { staffAnd } from '@outturn/domain/api/live';
 import { checkOpen } from '@outturn/domain/cargoes/rules';
 import { DOCUMENT_HISTORY_FIELDS, documentLabel } from '@outturn/domain/documents/rules';
@@ -61,6 +62,8 @@ export async function attachFile(call, { content, ...file }) {
     (await call.db.row(sql`select id from document_files where id = ${before.id} and content = ${content}`));
   if (isRepeat) return before;
   if (before.fileName) checkOpen(cargo);
+  // Those who may not open an invoice copy still see its name, which could give the amount away.
+  if (before.type === 'invoice_copy') file.fileName = cargo.reference + extname(file.fileName);
 
   call.db.later(
     sql`${insert('document_files', { id: before.id, content })} on conflict (id) do update set content = excluded.content`,

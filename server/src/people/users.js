@@ -36,7 +36,9 @@ export const editUser = (call) =>
     const changes = changesIn(before, withoutStaffCompany(call.body, before));
     if (isEmpty(changes)) return before;
 
-    call.db.later(update('users', before.id, changes));
+    // "Mark all read" covered the alerts that the user could see then, not those of a new role or company.
+    const readMark = (changes.role || changes.companyId) && { alertsReadThrough: 0 };
+    call.db.later(update('users', before.id, { ...changes, ...readMark }));
     if (changes.active === false || changes.email) endSignIns(call, before);
     const after = await users.get(call);
     keepHistory(call, { before, after, companyId: null });

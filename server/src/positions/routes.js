@@ -1,5 +1,5 @@
 import { importPositions } from '@outturn/domain/positions/import';
-import { planPosition } from '@outturn/domain/vessels/rules';
+import { checkSameReport, planPosition } from '@outturn/domain/vessels/rules';
 import sql from 'sql-template-tag';
 import { vessels } from '../vessels/queries.js';
 import { csvRows } from './csvRows.js';
@@ -19,7 +19,7 @@ export default {
       call,
       sql`p.vessel_id = ${id} and p.reported_at = ${report.reportedAt}`,
     );
-    return stored;
+    return checkSameReport(report, stored);
   },
 
   async 'POST /positions'({ db, request, query, now, wording, transact }) {

@@ -5,7 +5,7 @@ import { asGate } from '../db/entries.js';
 import { columns } from '../db/statements.js';
 import { FEED_KEY_PREFIX, hashOf } from './secrets.js';
 
-const CALLER = sql`${columns('u', 'id name email role companyId locale alertPrefs version')}, s.id as "signInId", s.created_at as "signedInAt"`;
+const CALLER = sql`${columns('u', 'id name email role companyId locale alertPrefs stamp')}, s.id as "signInId", s.created_at as "signedInAt"`;
 
 /** The users behind the sign-ins that still stand, by sign-in. */
 export async function usersOfSignIns({ db, now }, signInIds) {

@@ -1,5 +1,5 @@
 import { minus } from '@outturn/domain/numbers/exact';
-import { signedQty } from '@outturn/domain/tanks/movements';
+import { signedQty, stands } from '@outturn/domain/tanks/movements';
 import { chartDates, closingLevels, monthSummary } from '@outturn/domain/tanks/periods';
 import sql from 'sql-template-tag';
 import { collection } from '../db/collection.js';
@@ -31,7 +31,7 @@ export async function ledgerPage(call) {
     ) as balance
     from movements top where id = ${page.items[0].id}`);
   for (const movement of page.items) {
-    movement.balanceAfter = balance;
+    movement.balanceAfter = stands(movement) ? balance : null;
     balance = minus(balance, signedQty(movement));
   }
   return page;

@@ -3,7 +3,7 @@ import { tankNearlyFull } from '@outturn/domain/alerts/rules/tankNearlyFull';
 import { staffAnd } from '@outturn/domain/api/live';
 import { sum } from '@outturn/domain/numbers/exact';
 import { found } from '@outturn/domain/refusal';
-import { planCorrection, planMovement, signedQty } from '@outturn/domain/tanks/movements';
+import { bookingTime, planCorrection, planMovement, signedQty } from '@outturn/domain/tanks/movements';
 import sql from 'sql-template-tag';
 import { raise } from '../alerts/raise.js';
 import { cargoes } from '../cargoes/queries.js';
@@ -43,7 +43,7 @@ export async function recordMovement(call, tankId = call.params.id, input = call
   const [tank, cargo, extremesOf] = await Promise.all([
     tanks.getLocked(call, tankId),
     cargoes.findLocked(call, input.cargoId),
-    extremesSince(call, tankId, input.at ?? call.now),
+    extremesSince(call, tankId, bookingTime(input, call.now)),
   ]);
   const entry = planMovement(tank, input, { cargo, extremesOf, now: call.now });
   const id = post(call, tank, [entry]);

@@ -33,7 +33,10 @@ export const followedVessels = collection({
   alias: 'v',
   select: sql`
     ${columns('v', 'id name')}, ${columns('s', 'status lat lon speedKn heading positionAt heardAt createdAt')},
-    array (select distinct company_id from vessel_links where vessel_id = v.id and active) as "followerIds"`,
+    (select json_object_agg(company_id, linked_at order by linked_at desc) from vessel_links
+      where vessel_id = v.id and active) as "followedSince"`,
+  // Of a company's several links, the earliest comes last and so is the one kept.
+  present: (vessel) => ({ ...vessel, followerIds: Object.keys(vessel.followedSince ?? {}) }),
   joins: sql`join vessel_states s on s.id = v.id`,
 });
 

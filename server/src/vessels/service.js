@@ -3,12 +3,7 @@ import { milestoneAdded } from '@outturn/domain/alerts/rules/milestoneAdded';
 import { vesselSilent } from '@outturn/domain/alerts/rules/vesselSilent';
 import { staffAnd } from '@outturn/domain/api/live';
 import { changesIn, isEmpty } from '@outturn/domain/edits';
-import {
-  checkVesselEdit,
-  planEta,
-  planMilestone,
-  VOYAGE_HISTORY_FIELDS,
-} from '@outturn/domain/vessels/rules';
+import { planEta, planMilestone, VOYAGE_HISTORY_FIELDS } from '@outturn/domain/vessels/rules';
 import sql from 'sql-template-tag';
 import { raise } from '../alerts/raise.js';
 import { cargoes } from '../cargoes/queries.js';
@@ -34,23 +29,21 @@ export async function editVessel(call) {
   vessels.lock(call, params.id);
   const [before, etas] = await Promise.all([
     getVessel(call),
-    db.row(sql`select ${columns('s', 'eta announcedEta')} from vessel_states s where id = ${params.id}`),
+    db.row(
+      sql`select ${columns('s', 'announcedEta announcedAt')} from vessel_states s where id = ${params.id}`,
+    ),
   ]);
   const changes = changesIn(before, body);
   if (isEmpty(changes)) return before;
-  checkVesselEdit(before, changes, body.reason);
 
   const { name, imo, type, ...state } = changes;
-  const { announcedEta, slippedFrom } = 'eta' in changes ? planEta(etas, changes.eta) : {};
+  const { announced, slip } = planEta({ ...before, ...etas }, changes, { reason: body.reason, now });
   if (name || imo || type) db.later(assign('vessels', params.id, { name, imo, type }));
-  db.later(update('vessel_states', params.id, { ...state, announcedEta }));
+  db.later(update('vessel_states', params.id, { ...state, ...announced }));
 
   const [after, followed] = await Promise.all([getVessel(call), followedVessels.get(call)]);
   if ('eta' in changes || 'destPortId' in changes) keepHistory(call, { before, after });
-  raise(call, [
-    ...etaChanged({ ...after, ...followed }, slippedFrom, body.reason),
-    ...vesselSilent(followed, now),
-  ]);
+  raise(call, [...etaChanged(followed, slip), ...vesselSilent(followed, now)]);
   call.announce('vessel', params.id, staffAnd(...followed.followerIds));
   return after;
 }

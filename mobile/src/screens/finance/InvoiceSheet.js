@@ -43,9 +43,9 @@ export function InvoiceSheet({ invoice }) {
         </Row>
         <Ruled isOpened>
           {invoice.lines.map(({ desc, amount }, index) => (
-            <Row key={index} spread align="flex-start" style={{ paddingVertical: 10 }}>
-              <Text>{desc}</Text>
-              <Text kind="digits" style={{ flexShrink: 0 }}>
+            <Row key={index} wrap align="flex-start" style={{ paddingVertical: 10, rowGap: 0 }}>
+              <Text style={{ flexGrow: 1, flexBasis: 140 }}>{desc}</Text>
+              <Text kind="digits" style={{ marginLeft: 'auto' }}>
                 {format.amount(amount, currency)}
               </Text>
             </Row>

@@ -1,4 +1,4 @@
-import { signedQty } from '@outturn/domain/tanks/movements';
+import { signedQty, stands } from '@outturn/domain/tanks/movements';
 import { useNavigation } from '@react-navigation/native';
 import { useMay } from '../../account';
 import { Badge } from '../../components/Badge';
@@ -19,7 +19,7 @@ function MovementRow({ movement, tank }) {
   const navigation = useNavigation();
   const showsOwner = useMay('readEveryCompany') && !tank.companyId;
   const { id, kind, direction, corrected, cargoId, reason } = movement;
-  const mayCorrect = useMay('writeOperations') && kind !== 'reversal' && !corrected && !tank.retired;
+  const mayCorrect = useMay('writeOperations') && stands(movement) && !tank.retired;
   const mark = corrected ? 'corrected' : kind !== 'movement' && kind;
   const quantity = format.signedQuantity(signedQty(movement), tank.unit);
 
@@ -32,10 +32,14 @@ function MovementRow({ movement, tank }) {
       />
       <Column grow gap={2}>
         <Row spread wrap style={{ rowGap: 0 }}>
-          <Text kind="strong">{quantity}</Text>
-          <Text kind="code">
-            {t('movement.balanceAfter', { balance: format.number(movement.balanceAfter) })}
+          <Text kind="strong" tone={stands(movement) ? 'ink' : 'muted'}>
+            {quantity}
           </Text>
+          {stands(movement) && (
+            <Text kind="code">
+              {t('movement.balanceAfter', { balance: format.number(movement.balanceAfter) })}
+            </Text>
+          )}
         </Row>
         {showsOwner && <Text kind="small">{movement.companyName}</Text>}
         <Text kind="small" tone="muted">
