@@ -1,7 +1,5 @@
 import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { createRequire } from 'node:module';
-import { createServer } from 'node:net';
 import { command } from '@outturn/server/commands/command';
 import { startServer } from '@outturn/server/server';
 import { readSettings, SetupError } from '@outturn/server/settings';
@@ -9,6 +7,7 @@ import closeWithGrace from 'close-with-grace';
 import { LOGINS, OPERATOR_NAME } from '../demo/logins.js';
 import { createClient, overHttp, signIn } from '../harness/client.js';
 import { startMailbox } from '../harness/mailbox.js';
+import { freePort } from '../harness/ports.js';
 import { environmentFor } from '../harness/stack.js';
 import { openDevDatabase } from './devDatabase.js';
 import { startInbox } from './inbox.js';
@@ -22,11 +21,9 @@ const [apiUrl, inboxUrl, appUrl] = [PORT, MAILBOX_PORT, APP_PORT].map(
 
 async function requireFree(ports) {
   for (const [setting, port] of Object.entries(ports)) {
-    const probe = createServer().listen(port);
-    await once(probe, 'listening').catch(() => {
+    await freePort(port).catch(() => {
       throw new SetupError(`Port ${port} is taken. Stop what uses it, or set ${setting} to another port.`);
     });
-    await once(probe.close(), 'close');
   }
 }
 
