@@ -14,4 +14,7 @@ async function notify({ title, body }) {
 // An Android emulator knows the computer that it runs on by this address.
 const reachable = (url) => (Platform.OS === 'android' ? url.replace('//localhost', '//10.0.2.2') : url);
 
-registerRootComponent(createApp(withStandIns(phone, { notify, reachable })));
+// A phone takes passkeys only for a domain that it can verify over HTTPS.
+const passkeys = { isSupported: () => false };
+
+registerRootComponent(createApp(withStandIns({ ...phone, passkeys }, { notify, reachable })));

@@ -8,6 +8,32 @@ const {
 // Passkeys and links from e-mail need the app to be associated with the server's domain.
 const domains = EXPO_PUBLIC_API_URL?.startsWith('https:') ? [new URL(EXPO_PUBLIC_API_URL).hostname] : [];
 
+const PROMPTS = {
+  en: [
+    'Outturn uses the camera to photograph a cargo’s documents.',
+    'Outturn attaches the photos that you choose to a cargo’s documents.',
+    'Outturn uses your location only to centre the map.',
+  ],
+  es: [
+    'Outturn usa la cámara para fotografiar los documentos de una carga.',
+    'Outturn adjunta las fotos que elija a los documentos de una carga.',
+    'Outturn usa su ubicación solo para centrar el mapa.',
+  ],
+  fr: [
+    'Outturn utilise l’appareil photo pour les documents d’une cargaison.',
+    'Outturn joint les photos choisies aux documents d’une cargaison.',
+    'Outturn utilise votre position uniquement pour centrer la carte.',
+  ],
+};
+const [cameraPermission, photosPermission, locationWhenInUsePermission] = PROMPTS.en;
+const toInfoPlist = ([camera, photos, location]) => ({
+  ios: {
+    NSCameraUsageDescription: camera,
+    NSPhotoLibraryUsageDescription: photos,
+    NSLocationWhenInUseUsageDescription: location,
+  },
+});
+
 module.exports = {
   name: 'Outturn',
   slug: 'outturn',
@@ -15,7 +41,11 @@ module.exports = {
   version: '1.0.0',
   platforms: ['ios', 'android', 'web'],
   icon: './assets/icon.png',
+  orientation: 'portrait',
   userInterfaceStyle: 'light',
+  locales: Object.fromEntries(
+    Object.entries(PROMPTS).map(([locale, prompts]) => [locale, toInfoPlist(prompts)]),
+  ),
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
@@ -24,6 +54,7 @@ module.exports = {
   android: {
     package: APP_ID,
     allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: '#0A0A0A' },
     intentFilters: domains.map((host) => ({
       action: 'VIEW',
@@ -42,18 +73,11 @@ module.exports = {
     ['expo-localization', { supportedLocales: ['en', 'es', 'fr'] }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: '#0A0A0A' }],
     ['expo-secure-store', { faceIDPermission: false }],
-    [
-      'expo-image-picker',
-      {
-        photosPermission: 'Outturn attaches the photos that you choose to a cargo’s documents.',
-        cameraPermission: 'Outturn uses the camera to photograph a cargo’s documents.',
-        microphonePermission: false,
-      },
-    ],
+    ['expo-image-picker', { photosPermission, cameraPermission, microphonePermission: false }],
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Outturn uses your location only to centre the map.',
+        locationWhenInUsePermission,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,

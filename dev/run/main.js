@@ -1,5 +1,3 @@
-import { spawn } from 'node:child_process';
-import { createRequire } from 'node:module';
 import { command } from '@outturn/server/commands/command';
 import { startServer } from '@outturn/server/server';
 import { readSettings, SetupError } from '@outturn/server/settings';
@@ -9,15 +7,11 @@ import { createClient, overHttp, signIn } from '../harness/client.js';
 import { startMailbox } from '../harness/mailbox.js';
 import { freePort } from '../harness/ports.js';
 import { environmentFor } from '../harness/stack.js';
+import { apiUrl, APP_PORT, appUrl, DEV_HOST, host, inboxUrl, MAILBOX_PORT, PORT } from './addresses.js';
 import { openDevDatabase } from './devDatabase.js';
+import { runExpo } from './expo.js';
 import { startInbox } from './inbox.js';
 import { startSimulator } from './simulator.js';
-
-const { DEV_HOST, PORT = '4000', MAILBOX_PORT = '4025', APP_PORT = '8081' } = process.env;
-const host = DEV_HOST ? '0.0.0.0' : '127.0.0.1';
-const [apiUrl, inboxUrl, appUrl] = [PORT, MAILBOX_PORT, APP_PORT].map(
-  (port) => `http://${DEV_HOST ?? 'localhost'}:${port}`,
-);
 
 async function requireFree(ports) {
   for (const [setting, port] of Object.entries(ports)) {
@@ -26,31 +20,6 @@ async function requireFree(ports) {
     });
   }
 }
-
-const startExpo = () =>
-  spawn(
-    process.execPath,
-    [
-      createRequire(import.meta.url).resolve('expo/bin/cli'),
-      'start',
-      '--port',
-      APP_PORT,
-      ...(DEV_HOST ? [] : ['--localhost']),
-    ],
-    {
-      cwd: new URL('..', import.meta.url),
-      stdio: ['ignore', 'inherit', 'inherit'],
-      env: {
-        ...process.env,
-        BROWSER: 'none',
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-        EXPO_UNSTABLE_HEADLESS: '1',
-        EXPO_PUBLIC_API_URL: apiUrl,
-        EXPO_PUBLIC_MAILBOX_URL: inboxUrl,
-      },
-    },
-  );
 
 await command(async () => {
   await requireFree({ PORT, MAILBOX_PORT, APP_PORT });
@@ -82,7 +51,11 @@ await command(async () => {
         `The simulator needs ${LOGINS.admin.email} as an admin. To start over: npm run dev -- --reset`,
       ),
     );
-  const expo = startExpo();
+  const expo = runExpo(['start', '--port', APP_PORT, ...(DEV_HOST ? [] : ['--localhost'])], {
+    BROWSER: 'none',
+    EXPO_OFFLINE: '1',
+    EXPO_UNSTABLE_HEADLESS: '1',
+  });
 
   const { close } = closeWithGrace({ delay: 5000 }, async ({ err }) => {
     if (err) console.error(err);

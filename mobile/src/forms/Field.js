@@ -26,6 +26,20 @@ export function useField({ name, label, optional, hint, hintTone }) {
   };
 }
 
+/** For a control that cannot take the keyboard's focus on a phone: a failed save scrolls to it instead. */
+export function useTappedField(props) {
+  const { scroller } = useContext(FormShellContext);
+  const field = useField(props);
+  const reveal = (view) =>
+    view.measureLayout(scroller.current.getInnerViewRef(), (_x, y) =>
+      scroller.current.scrollTo({ y: y - 16 }),
+    );
+  return {
+    ...field,
+    frame: { ...field.frame, ref: (view) => void (view && field.ref({ focus: () => reveal(view) })) },
+  };
+}
+
 /** Two fields beside each other where there is room. */
 export function FieldPair({ children }) {
   const { width } = useWindowDimensions();

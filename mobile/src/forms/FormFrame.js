@@ -12,7 +12,7 @@ import { Freshness } from '../shells/page';
 import { centred, colour, corner, GUTTER, lifted, ruledAbove, ruledBelow, SIDEBAR } from '../theme';
 
 /** A form's outside: the whole screen on a phone, a dialog on a wide one. `actions` stay above the keyboard. */
-export function FormFrame({ title, subtitle, note, actions, children }) {
+export function FormFrame({ title, subtitle, note, actions, scroller, children }) {
   const { t } = useWording();
   const navigation = useNavigation();
   const isWide = useIsWide();
@@ -24,7 +24,11 @@ export function FormFrame({ title, subtitle, note, actions, children }) {
     key === 'Escape' && currentTarget.contains(target) && navigation.goBack();
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={isWide ? styles.scrim : styles.page}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={isWide ? 0 : -bottom}
+      style={isWide ? styles.scrim : styles.page}
+    >
       <View
         role="dialog"
         aria-label={title}
@@ -55,7 +59,11 @@ export function FormFrame({ title, subtitle, note, actions, children }) {
           </View>
         </Row>
         <Freshness />
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.fields, inset]}>
+        <ScrollView
+          ref={scroller}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.fields, inset]}
+        >
           {children}
         </ScrollView>
         {actions && (

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { Button } from '../components/Button';
 import { useConfirm } from '../components/Confirm';
@@ -44,6 +44,7 @@ export function FormScreen({ title, subtitle, submits, opens, done, onSaved, chi
   const { t } = useWording();
   const navigation = useNavigation();
   const { params } = useRoute();
+  const scroller = useRef(null);
   const [shownFields] = useState(() => new Set());
   const {
     form,
@@ -70,7 +71,7 @@ export function FormScreen({ title, subtitle, submits, opens, done, onSaved, chi
     );
 
   // Enter takes the first button, which is the more cautious where there are two.
-  const shell = { shownFields, onEnter: () => !isSubmitting && submit(buttons[0].fields) };
+  const shell = { shownFields, scroller, onEnter: () => !isSubmitting && submit(buttons[0].fields) };
 
   return (
     <FormProvider {...form}>
@@ -78,6 +79,7 @@ export function FormScreen({ title, subtitle, submits, opens, done, onSaved, chi
         <FormFrame
           title={title}
           subtitle={subtitle}
+          scroller={scroller}
           note={
             overtaken ? (
               <Notice tone="amber" text={t('form.overtaken')}>

@@ -3,10 +3,10 @@ import { Text } from '../components/Text';
 import { useWording } from '../i18n/wording';
 
 /** A control with its label above and, below, its error or else its hint. */
-export function Labelled({ label, optional, error, hint, hintTone = 'muted', children }) {
+export function Labelled({ ref, label, optional, error, hint, hintTone = 'muted', children }) {
   const { t } = useWording();
   return (
-    <Column gap={6}>
+    <Column ref={ref} gap={6}>
       <Text kind="smallStrong" tone="secondary">
         {label}
         {optional && <Text kind="small" tone="muted">{`  ${t('form.optional')}`}</Text>}

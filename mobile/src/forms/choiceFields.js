@@ -14,11 +14,11 @@ import { Toggle } from '../components/Toggle';
 import { useRead } from '../hooks/reads';
 import { useWording } from '../i18n/wording';
 import { countryOptions } from '../lib/countries';
-import { useField } from './Field';
+import { useTappedField } from './Field';
 import { Labelled } from './Labelled';
 
 export function ChoiceField({ options, ...props }) {
-  const { frame, value, onChange } = useField(props);
+  const { frame, value, onChange } = useTappedField(props);
   return (
     <Labelled {...frame}>
       <Row role="radiogroup" aria-label={frame.label} wrap gap={6} style={{ rowGap: 0 }}>
@@ -37,12 +37,12 @@ export function ChoiceField({ options, ...props }) {
 }
 
 export function ToggleField({ detail, ...props }) {
-  const { frame, value, onChange } = useField(props);
+  const { frame, value, onChange } = useTappedField(props);
   return <Toggle label={frame.label} detail={detail} isOn={Boolean(value)} onChange={onChange} />;
 }
 
 /** Shows what is chosen, and opens `picker(props)` to change it. */
-function PickedField({ field: { frame, ref, value, onChange, isInvalid }, text, onPick, picker }) {
+function PickedField({ field: { frame, value, onChange, isInvalid }, text, onPick, picker }) {
   const { t } = useWording();
   const [isOpen, setOpen] = useState(false);
 
@@ -53,7 +53,7 @@ function PickedField({ field: { frame, ref, value, onChange, isInvalid }, text, 
   }
   return (
     <Labelled {...frame}>
-      <Tap ref={ref} label={`${frame.label}: ${text ?? t('form.choose')}`} onPress={() => setOpen(true)}>
+      <Tap label={`${frame.label}: ${text ?? t('form.choose')}`} onPress={() => setOpen(true)}>
         <Row spread style={inputBox(isInvalid)}>
           <Text kind="input" tone={text ? 'ink' : 'muted'} numberOfLines={1}>
             {text ?? t('form.choose')}
@@ -67,7 +67,7 @@ function PickedField({ field: { frame, ref, value, onChange, isInvalid }, text, 
 }
 
 export function SelectField({ options, ...props }) {
-  const field = useField(props);
+  const field = useTappedField(props);
   const text = options.find(({ value }) => value === field.value)?.label ?? field.value;
   return (
     <PickedField
@@ -89,7 +89,7 @@ export function RecordField({
 }) {
   const wording = useWording();
   const navigation = useNavigation();
-  const field = useField(props);
+  const field = useTappedField(props);
   const source = recordSources[kind];
   const [picked, setPicked] = useState(null);
   const isKnown = picked?.id === field.value;

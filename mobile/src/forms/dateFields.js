@@ -7,14 +7,14 @@ import { Text } from '../components/Text';
 import { useWording } from '../i18n/wording';
 import { dotted } from '../lib/dotted';
 import { usePlatform } from '../runtime';
-import { useField } from './Field';
+import { useTappedField } from './Field';
 import { Labelled } from './Labelled';
 
 /** A date, or `withTime` an instant. Under it stands how it reads, since pickers order day and month differently. */
 export function DateField({ withTime, onPick, ...props }) {
   const { t, format } = useWording();
   const { DateInput } = usePlatform();
-  const { frame, ref, value, onChange, isInvalid } = useField(props);
+  const { frame, value, onChange, isInvalid } = useTappedField(props);
 
   function change(picked) {
     onChange(picked);
@@ -23,7 +23,7 @@ export function DateField({ withTime, onPick, ...props }) {
   return (
     <Labelled {...frame} hint={dotted(value && format[withTime ? 'instant' : 'date'](value), frame.hint)}>
       <Row style={inputBox(isInvalid)}>
-        <DateInput ref={ref} label={frame.label} withTime={withTime} value={value} onChange={change} />
+        <DateInput label={frame.label} withTime={withTime} value={value} onChange={change} />
         {props.optional && value && (
           <Button kind="link" label={t('common.clear')} onPress={() => onChange(null)} />
         )}
@@ -36,7 +36,7 @@ export function DateField({ withTime, onPick, ...props }) {
 export function WhenField({ name, label }) {
   const { t } = useWording();
   const [isBackdated, setBackdated] = useState(false);
-  const { frame, onChange } = useField({ name, label });
+  const { frame, onChange } = useTappedField({ name, label });
   if (isBackdated) return <DateField withTime name={name} label={label} />;
 
   function backdate() {

@@ -1,6 +1,7 @@
 import { longitudeNear } from '@outturn/domain/geo/routes';
 import { STATUS_TONES } from '../statusTones';
 
+export const CLOSEST_ZOOM = 9;
 export const LABEL_HEIGHT = 18;
 export const labelWidth = (text) => Math.min(text.length, 24) * 6.4 + 14;
 

@@ -20,7 +20,7 @@ import { Sidebar } from './Sidebar';
 
 /** Where to open: where this user was when their session ended, the dashboard after someone else, or else the link. */
 function startingState({ lastPlace, user }) {
-  if (!lastPlace) return undefined;
+  if (!lastPlace || lastPlace.link) return undefined;
   return lastPlace.userId === user.id ? lastPlace.state : { routes: [{ name: 'Home' }] };
 }
 
@@ -32,7 +32,14 @@ export function Navigation() {
   const { left, right } = useSafeAreaInsets();
   const navigator = useNavigationContainerRef();
   const [initialState] = useState(() => startingState(session.store.getState()));
-  const [linking] = useState({ prefixes: ['outturn://', platform.apiUrl], config: ADDRESSES });
+  const [linking] = useState(() => {
+    const { link } = session.store.getState().lastPlace ?? {};
+    return {
+      prefixes: ['outturn://', platform.apiUrl],
+      config: ADDRESSES,
+      ...(link && { getInitialURL: () => link }),
+    };
+  });
   const [screen, setScreen] = useState(null);
 
   const openAlert = useOpenAlert((name, params) => navigator.dispatch(StackActions.push(name, params)));

@@ -1,4 +1,5 @@
 import { parse } from 'node:path';
+import { unescape } from 'node:querystring';
 import { DOCUMENT_FILE_TYPES, mayOpen } from '@outturn/domain/documents/rules';
 import { found, refusal } from '@outturn/domain/refusal';
 import contentDisposition from 'content-disposition';
@@ -33,7 +34,8 @@ export async function receiveFile(request) {
   const { mime, ext } = (await fileTypeFromBuffer(upload.bytes)) ?? {};
   if (!DOCUMENT_FILE_TYPES.includes(mime)) throw refusal(422, 'notDocument', 'file');
 
-  const stem = parse(upload.name).name.replace(/\p{C}/gu, '').slice(0, 100).toWellFormed();
+  // React Native percent-encodes the name.
+  const stem = parse(unescape(upload.name)).name.replace(/\p{C}/gu, '').slice(0, 100).toWellFormed();
   return {
     fileName: `${stem || 'document'}.${ext}`,
     fileType: mime,

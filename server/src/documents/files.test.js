@@ -11,7 +11,7 @@ const photo = () => sharp({ create: { width: 400, height: 200, channels: 3, back
 
 it('judges a file by its content, and gives a PDF back byte for byte', async () => {
   const [path, pdf] = [await newPath(), await pdfOf('Bill')];
-  expect(await w.ops.put(path, uploadOf(pdf, 'connaissement n°1 提单.jpg'))).toMatchObject({
+  expect(await w.ops.put(path, uploadOf(pdf, 'connaissement%20n°1 提单.jpg'))).toMatchObject({
     fileName: 'connaissement n°1 提单.pdf',
     fileType: 'application/pdf',
   });

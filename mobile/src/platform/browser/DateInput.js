@@ -13,7 +13,7 @@ const STYLE = {
   background: 'none',
 };
 
-export function DateInput({ ref, label, withTime, value, onChange }) {
+export function DateInput({ label, withTime, value, onChange }) {
   // A year passes through 0002 and 0020 as it is typed, so the input keeps its own text until it is whole.
   const [typed, setTyped] = useState({ text: '', value: null });
   const written = value && withTime ? dayjs(value).format('YYYY-MM-DDTHH:mm') : (value ?? '');
@@ -25,7 +25,6 @@ export function DateInput({ ref, label, withTime, value, onChange }) {
   }
   return (
     <input
-      ref={ref}
       aria-label={label}
       type={withTime ? 'datetime-local' : 'date'}
       max={withTime ? '2199-12-31T23:59' : '2199-12-31'}

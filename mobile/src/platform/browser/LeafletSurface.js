@@ -3,11 +3,11 @@ import 'leaflet/dist/leaflet.css';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { useWording } from '../../i18n/wording';
+import { CLOSEST_ZOOM } from '../../maps/layout';
 import { MARK_SIZE, MarkArt } from '../../maps/MarkArt';
 import { colour } from '../../theme';
 import { createLandLayer } from './landLayer';
 
-const CLOSEST_ZOOM = 9;
 const WORLD_COPIES = [-360, 0, 360];
 
 function MarkLayer({ map, mark, onPress }) {

@@ -1,8 +1,8 @@
 import { longitudeNear } from '@outturn/domain/geo/routes';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker, Polyline } from 'react-native-maps';
-import { cameraFor, LABEL_HEIGHT, labelWidth } from '../../maps/layout';
+import { cameraFor, CLOSEST_ZOOM, LABEL_HEIGHT, labelWidth } from '../../maps/layout';
 import { MARK_SIZE, MarkArt } from '../../maps/MarkArt';
 import { colour } from '../../theme';
 
@@ -105,39 +105,44 @@ export function GoogleSurface({
 
   // On iOS, Google measures dashes in metres on the ground.
   const dashUnit =
-    Platform.OS === 'ios' ? view && (METRES_PER_DEGREE * (view.east - view.west)) / view.width : 2;
+    Platform.OS === 'ios'
+      ? view && (METRES_PER_DEGREE * (view.east - view.west)) / view.width
+      : PixelRatio.get();
 
   return (
-    <MapView
-      ref={map}
-      provider="google"
-      style={StyleSheet.absoluteFill}
-      customMapStyle={STYLE}
-      scrollEnabled={!isStill}
-      zoomEnabled={!isStill}
-      rotateEnabled={false}
-      pitchEnabled={false}
-      toolbarEnabled={false}
-      moveOnMarkerPress={false}
-      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-      onMapReady={() => setReady(true)}
-      onRegionChangeComplete={reportView}
-      onPress={({ nativeEvent: { action, coordinate } }) =>
-        action !== 'marker-press' && onPressSea?.([coordinate.latitude, coordinate.longitude])
-      }
-    >
-      {lines.map(({ key, points, colour: strokeColor, width, dashes }) => (
-        <Polyline
-          key={key}
-          coordinates={points.map(toCoordinate)}
-          strokeColor={strokeColor}
-          strokeWidth={width}
-          lineDashPattern={dashUnit ? dashes?.map((length) => length * dashUnit) : undefined}
-        />
-      ))}
-      {marks.map((mark) => (
-        <MarkLayer key={mark.key} mark={mark} onPress={onPressMark} />
-      ))}
-    </MapView>
+    <View style={[StyleSheet.absoluteFill, isStill && { pointerEvents: 'none' }]}>
+      <MapView
+        ref={map}
+        provider="google"
+        style={StyleSheet.absoluteFill}
+        customMapStyle={STYLE}
+        userInterfaceStyle="light"
+        maxZoomLevel={CLOSEST_ZOOM}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+        onMapReady={() => setReady(true)}
+        onRegionChangeComplete={reportView}
+        onPress={({ nativeEvent: { action, coordinate } }) =>
+          action !== 'marker-press' && onPressSea?.([coordinate.latitude, coordinate.longitude])
+        }
+      >
+        {lines.map(({ key, points, colour: strokeColor, width, dashes }) => (
+          <Polyline
+            key={key}
+            coordinates={points.map(toCoordinate)}
+            strokeColor={strokeColor}
+            strokeWidth={width}
+            lineCap="butt"
+            lineDashPattern={dashUnit ? dashes?.map((length) => length * dashUnit) : undefined}
+          />
+        ))}
+        {marks.map((mark) => (
+          <MarkLayer key={mark.key} mark={mark} onPress={onPressMark} />
+        ))}
+      </MapView>
+    </View>
   );
 }

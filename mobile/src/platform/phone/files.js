@@ -1,12 +1,20 @@
 import { DOCUMENT_FILE_TYPES } from '@outturn/domain/documents/rules';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  getCameraPermissionsAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 // "compatible" makes iOS give a JPEG where it keeps a HEIC.
 const PHOTO = { mediaTypes: ['images'], quality: 0.9, preferredAssetRepresentationMode: 'compatible' };
+
+const GRANT_READ = 1;
 
 function toFile({ assets }) {
   if (!assets) return null;
@@ -20,7 +28,8 @@ function toFile({ assets }) {
 }
 
 async function takePhoto() {
-  const { granted, canAskAgain } = await requestCameraPermissionsAsync();
+  const { canAskAgain } = await getCameraPermissionsAsync();
+  const { granted } = await requestCameraPermissionsAsync();
   if (granted) return toFile(await launchCameraAsync(PHOTO));
   if (!canAskAgain) await Linking.openSettings();
   return null;
@@ -46,6 +55,13 @@ export const files = {
     const file = new File(openedFiles(), fileName.replace(/[^\w.-]+/g, '_'));
     file.create({ intermediates: true });
     file.write(bytes);
-    await shareAsync(file.uri, { mimeType: fileType, dialogTitle: fileName });
+    const share = () => shareAsync(file.uri, { mimeType: fileType, dialogTitle: fileName });
+    if (Platform.OS !== 'android') await share();
+    else
+      await startActivityAsync('android.intent.action.VIEW', {
+        data: file.contentUri,
+        type: fileType,
+        flags: GRANT_READ,
+      }).catch(share);
   },
 };

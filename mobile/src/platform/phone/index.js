@@ -3,7 +3,7 @@ import { IBMPlexSans_400Regular as Text } from '@expo-google-fonts/ibm-plex-sans
 import { IBMPlexSans_600SemiBold as TextBold } from '@expo-google-fonts/ibm-plex-sans/600SemiBold';
 import { JetBrainsMono_500Medium as Figures } from '@expo-google-fonts/jetbrains-mono/500Medium';
 import * as SecureStore from 'expo-secure-store';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import * as passkeys from 'react-native-passkeys';
 import { DateInput } from './DateInput';
 import { files, removeOpenedFiles } from './files';
@@ -32,4 +32,8 @@ export const phone = {
     clear: () => SecureStore.deleteItemAsync(REFRESH_TOKEN, KEYCHAIN),
   },
   afterSignOut: removeOpenedFiles,
+  onLink(listener) {
+    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    return () => subscription.remove();
+  },
 };

@@ -1,6 +1,7 @@
 import { NOTHING } from '@outturn/domain/wording/formats';
-import { useNavigation } from '@react-navigation/native';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Facts, Pair } from '../../components/facts';
 import { Row } from '../../components/layout';
@@ -19,6 +20,16 @@ import { identityOf, PositionAge, VesselBadge } from '../vessels/vesselParts';
 /** Lies over the map without blocking it, so that another mark can be chosen at once. */
 function MapSheet({ title, subtitle, query, onClose, link, children }) {
   const { t } = useWording();
+  const hearsBack = useIsFocused() && Platform.OS === 'android';
+  useEffect(() => {
+    if (!hearsBack) return undefined;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => listener.remove();
+  }, [hearsBack, onClose]);
+
   return (
     <View
       role="region"

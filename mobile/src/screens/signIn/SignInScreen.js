@@ -1,5 +1,5 @@
 import { PASSCODE_DIGITS } from '@outturn/domain/limits';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { ApiError } from '../../api/http';
 import { Button } from '../../components/Button';
@@ -147,6 +147,12 @@ function PasscodeStep({ email, onBack }) {
 export function SignInScreen() {
   const [email, setEmail] = useState('');
   const [isSent, setSent] = useState(false);
+  const { platform, session } = useRuntime();
+  useEffect(
+    () => platform.onLink?.((link) => session.store.setState({ lastPlace: { link } })),
+    [platform, session],
+  );
+
   return isSent ? (
     <PasscodeStep email={email} onBack={() => setSent(false)} />
   ) : (

@@ -1,0 +1,52 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { requestForegroundPermissionsAsync } from 'expo-location';
+import { camera } from 'react-native-maps';
+import { open, sees, tap, w } from './app';
+
+let path;
+beforeEach(async () => {
+  const { id } = await w.make.vessel({
+    name: 'Tern',
+    status: 'laden_voyage',
+    routePlan: [
+      [30, 170],
+      [30, -170],
+    ],
+  });
+  await w.make.cargo({ vesselId: id });
+  path = `/vessels/${id}/positions`;
+  await w.ops.post(path, { lat: 30, lon: 175, speedKn: 13, heading: 90 });
+});
+
+it('frames the fleet on Google’s map, moves it live across 180°, and hides “centre on me” once denied', async () => {
+  await open('viewerA', '/map');
+  await sees('1 vessel');
+  const map = () => screen.UNSAFE_getByType('MapView');
+  fireEvent(map(), 'layout', { nativeEvent: { layout: { width: 400, height: 700 } } });
+  fireEvent(map(), 'mapReady');
+  expect(camera.setCamera.mock.lastCall[0].center.longitude).toBeCloseTo(175);
+  fireEvent(map(), 'regionChangeComplete', {
+    latitude: 30,
+    longitude: 175,
+    latitudeDelta: 40,
+    longitudeDelta: -330,
+  });
+  expect(screen.UNSAFE_getByType('Polyline').props.coordinates.map(({ longitude }) => longitude)).toEqual([
+    175, -170,
+  ]);
+
+  await act(() => w.ops.post(path, { lat: 30, lon: -178, speedKn: 11 }));
+  await tap('Tern');
+  await sees('11 kn');
+  expect(screen.UNSAFE_getByType('Marker').props.coordinate).toEqual({ latitude: 30, longitude: -178 });
+
+  requestForegroundPermissionsAsync.mockResolvedValue({ status: 'denied', granted: false });
+  await tap('Centre on me');
+  expect(screen.queryByLabelText('Centre on me')).toBeNull();
+});
+
+it('keeps its list and sheets in a build without a map', async () => {
+  await open('viewerA', '/map', { MapSurface: null });
+  await tap('1 vessel', 'Tern', 'Vessel details');
+  await sees("30°00.0'N 175°00.0'E");
+});
