@@ -107,7 +107,7 @@ export function createFake() {
      * in milliseconds, a `network` failure, a `lostReply` after the write, or a promise to `hold` the reply for.
      */
     fail: (prefix, fault) => void faults.push({ prefix, times: 1, ...fault }),
-    expireTokens: () => state.signIns.forEach((each) => (each.token = null)),
+    expireNewestToken: () => void ([...state.signIns].at(-1).token = null),
     setOffline(isOffline) {
       state.isOffline = isOffline;
       if (isOffline) sockets.dropAll();

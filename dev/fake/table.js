@@ -59,6 +59,7 @@ export function table(
     const key = (record) => record[unique]?.toLowerCase();
     if (key(fields) && rows(call).some((other) => other !== row && key(other) === key(fields)))
       throw refusal(422, 'taken', unique);
+    if (audience && row.companyId && fields.companyId) call.announce(kind, row.id, audience(row, call));
     Object.assign(row, Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)));
     if (audience) call.announce(kind, row.id, audience(row, call));
     return row;

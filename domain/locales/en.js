@@ -257,6 +257,10 @@ export default {
     futureTime: '“%{value}” is in the future',
   },
   alert: {
+    invoiceReopened: {
+      title: 'Invoice %{invoice} is open again',
+      body: '%{company}: a payment was reversed, and %{amount} is outstanding.',
+    },
     stageChanged: { title: '%{cargo}: %{stage}', body: '%{qty} of %{grade}, %{from} to %{to}.' },
     cargoCancelled: { title: '%{cargo} was cancelled', body: '%{qty} of %{grade}. Reason: %{reason}' },
     vesselReplaced: { title: '%{cargo}: vessel replaced', body: '%{to} replaces %{from}. Reason: %{reason}' },

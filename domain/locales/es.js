@@ -257,6 +257,10 @@ export default {
     futureTime: '«%{value}» está en el futuro',
   },
   alert: {
+    invoiceReopened: {
+      title: 'Factura %{invoice} reabierta',
+      body: '%{company}: se revirtió un pago y quedan %{amount} pendientes.',
+    },
     stageChanged: { title: '%{cargo}: %{stage}', body: '%{qty} de %{grade}, de %{from} a %{to}.' },
     cargoCancelled: { title: '%{cargo} se ha cancelado', body: '%{qty} de %{grade}. Motivo: %{reason}' },
     vesselReplaced: {

@@ -262,6 +262,10 @@ export default {
     futureTime: '« %{value} » est dans le futur',
   },
   alert: {
+    invoiceReopened: {
+      title: 'Facture %{invoice} rouverte',
+      body: '%{company} : un paiement a été contrepassé, il reste %{amount} à régler.',
+    },
     stageChanged: { title: '%{cargo} : %{stage}', body: '%{qty} de %{grade}, de %{from} à %{to}.' },
     cargoCancelled: { title: '%{cargo} a été annulée', body: '%{qty} de %{grade}. Motif : %{reason}' },
     vesselReplaced: {

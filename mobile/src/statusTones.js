@@ -16,7 +16,7 @@ export const STATUS_TONES = {
     ballast: 'blue',
     at_anchor: 'amber',
     berthed: 'green',
-    offshore_storage: 'red',
+    offshore_storage: 'violet',
     idle: 'grey',
   },
   batchStatus: { scheduled: 'grey', processing: 'blue', paused: 'amber', completed: 'green' },

@@ -23,6 +23,7 @@ export const tones = {
   red: { text: '#B91C1C', fill: '#FEF2F2', solid: '#EF4444' },
   blue: { text: '#1D4ED8', fill: '#EFF6FF', solid: '#3B82F6' },
   navy: { text: colour.accent, fill: '#EFF6FF', solid: colour.accent },
+  violet: { text: '#6D28D9', fill: '#F5F3FF', solid: '#8B5CF6' },
   grey: { text: '#4B5563', fill: '#F3F4F6', solid: '#6B7280' },
 };
 

@@ -8,7 +8,7 @@ import { EMAILS } from '../../dev/harness/business';
 import { createApp } from '../src/createApp';
 import { phone } from '../src/platform/phone';
 
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 15_000 });
 
 /** The API fake of the test that is running. */
 export const w = {};

@@ -23,7 +23,10 @@ export async function startServer(settings, { clock = () => new Date(), logStrea
   await serve(app, services);
 
   async function stop() {
+    // A connection that is busy now would otherwise be kept alive once it has its answer.
+    const sweeper = setInterval(() => app.server.closeIdleConnections(), 100);
     await app.close();
+    clearInterval(sweeper);
     await stopJobs();
     await services.live.stop();
     await services.database.close();

@@ -6,8 +6,8 @@ import { Input } from './Input';
 
 const TYPING_PAUSE_MS = 200;
 
-/** Calls `onSearch` once typing pauses. */
-export function SearchBox({ value = '', onSearch, hint, autoFocus }) {
+/** Calls `onSearch` once typing pauses, and `onEnter` for a search that has been made. */
+export function SearchBox({ value = '', onSearch, onEnter, hint, autoFocus }) {
   const { t } = useWording();
   const [typed, setTyped] = useState(value);
   const search = useEffectEvent(() => typed !== value && onSearch(typed));
@@ -25,6 +25,8 @@ export function SearchBox({ value = '', onSearch, hint, autoFocus }) {
       icon="search-outline"
       value={typed}
       onChangeText={setTyped}
+      onSubmitEditing={() => (typed === value ? onEnter?.() : onSearch(typed))}
+      blurOnSubmit={!autoFocus}
       maxLength={100}
       autoFocus={autoFocus}
       autoCapitalize="none"

@@ -2,16 +2,21 @@ import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../hooks/useIsWide';
 import { useWording } from '../i18n/wording';
+import { createSignal } from '../lib/signal';
 import { colour, corner, GUTTER, lifted } from '../theme';
 import { Button } from './Button';
 import { Row } from './layout';
 import { Text } from './Text';
+
+const [closeSheets, useClosing] = createSignal();
+export { closeSheets };
 
 /** Rises from the bottom of a phone, and is a small dialog on a wide screen. */
 export function Sheet({ title, onClose, isTall, children }) {
   const { t } = useWording();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
+  useClosing(onClose);
 
   return (
     <Modal

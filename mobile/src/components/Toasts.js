@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { useIsWide } from '../hooks/useIsWide';
 import { GUTTER, lifted, outlined } from '../theme';
 import { IconTile } from './Icon';
 import { Column, Row } from './layout';
@@ -17,7 +18,7 @@ export const toast = {
   alert: ({ title, body, ...props }) => show(title, props, { text2: body, visibilityTime: 6000 }),
 };
 
-function Note({ isVisible, text1, text2, hide, props: { tone, icon, onOpen } }) {
+function Note({ isWide, isVisible, text1, text2, hide, props: { tone, icon, onOpen } }) {
   useEffect(() => void (isVisible && AccessibilityInfo.announceForAccessibility(text1)), [isVisible, text1]);
   if (!isVisible) return null;
 
@@ -26,7 +27,10 @@ function Note({ isVisible, text1, text2, hide, props: { tone, icon, onOpen } }) 
     onOpen?.();
   }
   return (
-    <View role="alert" style={{ maxWidth: 460, paddingHorizontal: GUTTER, minWidth: 280, flexShrink: 1 }}>
+    <View
+      role="alert"
+      style={{ maxWidth: isWide ? 340 : 460, paddingHorizontal: GUTTER, minWidth: 280, flexShrink: 1 }}
+    >
       <Tap onPress={onPress} style={{ ...outlined, ...lifted, padding: 10, paddingRight: 16 }}>
         <Row>
           <IconTile name={icon} tone={tone} />
@@ -44,13 +48,15 @@ function Note({ isVisible, text1, text2, hide, props: { tone, icon, onOpen } }) 
   );
 }
 
-const CONFIG = {
-  note: (params) => (
-    <Row style={{ maxWidth: '100%' }}>
-      <Note {...params} />
+/** Toasts drop in below the header, so that they never cover Back, and on a wide screen beside any dialog. */
+export function Toasts() {
+  const isWide = useIsWide();
+  const note = (params) => (
+    <Row style={[styles.lane, { justifyContent: isWide ? 'flex-end' : 'center' }]}>
+      <Note {...params} isWide={isWide} />
     </Row>
-  ),
-};
+  );
+  return <Toast config={{ note }} topOffset={useSafeAreaInsets().top + (isWide ? 84 : 68)} />;
+}
 
-/** Toasts drop in below the header, so that they never cover Back. */
-export const Toasts = () => <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + 68} />;
+const styles = StyleSheet.create({ lane: { width: '100%', pointerEvents: 'box-none' } });

@@ -21,6 +21,11 @@ const plain = (text) =>
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
 
+const chooseOnly =
+  (options, { onChoose }) =>
+  () =>
+    options.length === 1 && onChoose(options[0]);
+
 function Options({ options, chosen, onChoose, onEndReached, emptyTitle, isStale }) {
   return (
     <FlatList
@@ -54,7 +59,9 @@ export function OptionPicker({ title, options, onClose, ...choice }) {
   );
   return (
     <Sheet title={title} onClose={onClose} isTall={isLong}>
-      {isLong && <SearchBox value={q} onSearch={setQ} autoFocus={isWide} />}
+      {isLong && (
+        <SearchBox value={q} onSearch={setQ} onEnter={chooseOnly(matching, choice)} autoFocus={isWide} />
+      )}
       <Options options={matching} emptyTitle={t('list.noMatch')} {...choice} />
     </Sheet>
   );
@@ -67,16 +74,23 @@ export function RecordPicker({ title, source, filters, noneLabel, onClose, child
   const isWide = useIsWide();
   const query = usePages(source.service.list({ ...filters, q }), { keepsPrevious: true });
   const none = noneLabel && !q ? [{ value: null, label: noneLabel }] : [];
+  const found = (query.data ?? []).map((record) => ({
+    value: record.id,
+    record,
+    ...source.describe(record, wording),
+  }));
   return (
     <Sheet title={title} onClose={onClose} isTall>
-      <SearchBox value={q} onSearch={setQ} autoFocus={isWide} />
+      <SearchBox
+        value={q}
+        onSearch={setQ}
+        onEnter={chooseOnly(query.isPlaceholderData ? [] : found, choice)}
+        autoFocus={isWide}
+      />
       <Loaded query={query}>
-        {(records) => (
+        {() => (
           <Options
-            options={[
-              ...none,
-              ...records.map((record) => ({ value: record.id, record, ...source.describe(record, wording) })),
-            ]}
+            options={[...none, ...found]}
             emptyTitle={wording.t(q ? 'list.noMatch' : 'list.nothingToPick')}
             isStale={query.isPlaceholderData}
             onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}

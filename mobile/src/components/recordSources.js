@@ -46,10 +46,11 @@ export const recordSources = {
   tank: {
     service: tanks,
     form: 'TankForm',
-    describe: ({ name, terminalName, companyName, available, unit }, { t }) => ({
+    describe: ({ name, terminalName, companyName, balance, available, unit }, { t, format }) => ({
       label: dotted(name, terminalName),
       detail: dotted(
         companyName ?? t('tank.shared'),
+        format.quantity(balance, unit),
         t('tank.spaceLeft', { space: { qty: available, unit } }),
       ),
     }),

@@ -100,9 +100,10 @@ const unringed = { outlineWidth: 0, outlineStyle: 'solid' };
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colour.paper, ...unringed },
-  scrim: { flex: 1, backgroundColor: colour.scrim, paddingRight: SIDEBAR / 2, ...centred },
+  scrim: { flex: 1, backgroundColor: colour.scrim, paddingRight: SIDEBAR, ...centred },
   dialog: {
     width: 600,
+    maxWidth: '100%',
     maxHeight: '92%',
     borderRadius: corner.card,
     backgroundColor: colour.paper,

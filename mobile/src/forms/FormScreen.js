@@ -8,6 +8,7 @@ import { toast } from '../components/Toasts';
 import { ChangesBetween } from '../history/Changes';
 import { useWording } from '../i18n/wording';
 import { usePlatform } from '../runtime';
+import { handBack } from './added';
 import { FormShellContext } from './Field';
 import { FormFrame } from './FormFrame';
 import { useSaving } from './useSaving';
@@ -61,6 +62,7 @@ export function FormScreen({ title, subtitle, submits, opens, done, onSaved, chi
   const finish = useEffectEvent(() => {
     if (onSaved) return onSaved(saved);
     toast.done(done ?? t('form.saved'));
+    if (params?.returns) handBack({ to: params.returns, record: saved });
     return opens && !params?.returns ? navigation.replace(opens, { id: saved.id }) : navigation.goBack();
   });
   useEffect(() => void (saved && finish()), [saved]);

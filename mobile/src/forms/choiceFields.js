@@ -1,6 +1,6 @@
 import { PRODUCTS, UNITS } from '@outturn/domain/vocabulary';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useId, useState } from 'react';
 import { Button } from '../components/Button';
 import { Chip } from '../components/Chip';
 import { Icon } from '../components/Icon';
@@ -14,6 +14,7 @@ import { Toggle } from '../components/Toggle';
 import { useRead } from '../hooks/reads';
 import { useWording } from '../i18n/wording';
 import { countryOptions } from '../lib/countries';
+import { useHandedBack } from './added';
 import { useTappedField } from './Field';
 import { Labelled } from './Labelled';
 
@@ -96,6 +97,17 @@ export function RecordField({
   const { data } = useRead(!isKnown && source.service.one(field.value));
   const record = isKnown ? picked : data;
 
+  function take(chosen) {
+    setPicked(chosen);
+    onPick?.(chosen);
+  }
+  const address = useId();
+  useHandedBack(({ to, record: added }) => {
+    if (to !== address) return;
+    field.onChange(added.id);
+    take(added);
+  });
+
   const picker = (shared) => (
     <RecordPicker
       {...shared}
@@ -108,10 +120,7 @@ export function RecordField({
           writes
           icon="add"
           label={wording.t(`${kind}.new`)}
-          onPress={() => {
-            shared.onClose();
-            navigation.push(form, { returns: true });
-          }}
+          onPress={() => navigation.push(form, { returns: address })}
         />
       )}
     </RecordPicker>
@@ -121,10 +130,7 @@ export function RecordField({
       field={field}
       text={field.value ? (record ? source.describe(record, wording).label : '…') : noneLabel}
       picker={picker}
-      onPick={(chosen) => {
-        setPicked(chosen);
-        onPick?.(chosen);
-      }}
+      onPick={take}
     />
   );
 }

@@ -12,7 +12,14 @@ const LABELS = {
   companyName: 'companyId',
   cargoReference: 'cargoId',
 };
-const STATUS_GROUPS = ['batchStatus', 'invoiceStatus', 'vesselStatus', 'contractStatus'];
+const GROUPS = {
+  status: ['batchStatus', 'invoiceStatus', 'vesselStatus', 'contractStatus'],
+  stage: ['stage'],
+  product: ['product'],
+  role: ['role'],
+  type: ['vesselType'],
+  kind: ['operatorSide'],
+};
 
 const labelKey = (field) => `field.${LABELS[field] ?? field}`;
 
@@ -28,11 +35,7 @@ function valueText(field, value, { unit, currency }, { t, has, format }) {
   if (typeof value === 'number') return unit ? format.quantity(value, unit) : format.number(value);
   if (['eta', 'deliveredAt'].includes(field)) return format.instant(value);
   if (/^laycan|Date$|^dueAt$/.test(field)) return format.date(value);
-  const groups =
-    { status: STATUS_GROUPS, stage: ['stage'], product: ['product'], role: ['role'], type: ['vesselType'] }[
-      field
-    ] ?? [];
-  const key = groups.map((group) => `${group}.${value}`).find(has);
+  const key = GROUPS[field]?.map((group) => `${group}.${value}`).find(has);
   return key ? t(key) : value;
 }
 

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUser } from '../account';
 import { Row } from '../components/layout';
+import { closeSheets } from '../components/Sheet';
 import { toast } from '../components/Toasts';
 import { useIsWide } from '../hooks/useIsWide';
 import { useWording } from '../i18n/wording';
@@ -40,7 +41,8 @@ export function Navigation() {
       ...(link && { getInitialURL: () => link }),
     };
   });
-  const [screen, setScreen] = useState(null);
+  const [route, setRoute] = useState(null);
+  const screen = route?.name;
 
   const openAlert = useOpenAlert((name, params) => navigator.dispatch(StackActions.push(name, params)));
   const openArea = (name) => {
@@ -56,7 +58,7 @@ export function Navigation() {
   );
 
   function notePlace() {
-    setScreen(navigator.getCurrentRoute()?.name);
+    setRoute(navigator.getCurrentRoute());
     if (session.store.getState().user)
       session.store.setState({ lastPlace: { userId: user.id, state: navigator.getRootState() } });
   }
@@ -67,7 +69,10 @@ export function Navigation() {
       linking={linking}
       initialState={initialState}
       onReady={notePlace}
-      onStateChange={notePlace}
+      onStateChange={() => {
+        if (navigator.getCurrentRoute()?.key !== route?.key) closeSheets();
+        notePlace();
+      }}
       documentTitle={{
         formatter: (_options, route) => `${wording.t(`area.${areaOf(route?.name)}`)} · Outturn`,
       }}

@@ -123,6 +123,13 @@ it.each([
     ({ id }) => w.finance.post('/payments', { invoiceId: id, amount: 10_000 }),
   ],
   [
+    'invoiceReopened',
+    'financial info',
+    FINANCE,
+    async () => w.finance.post('/payments', { invoiceId: (await w.make.invoice()).id, amount: 10_000 }),
+    ({ id }) => w.finance.post(`/payments/${id}/reversal`, { reason: 'Wrong invoice' }),
+  ],
+  [
     'invoiceOverdue',
     'financial warning',
     FINANCE,

@@ -127,6 +127,11 @@ export default {
     evening: 'Good evening, %{name}',
   },
   dashboard: {
+    opsSteps: 'Nominate the first cargo. Ports and vessels can be added on the way.',
+    adminSteps:
+      'Add your customers, then their users and your own staff. Operations staff nominate the cargoes.',
+    firstSteps: 'First steps',
+    inShared: '%{stock} in shared tanks',
     activeBatches: 'Active batches',
     activeNote: 'Processing or paused',
     atSeaNote: 'Laden or in ballast',
@@ -148,6 +153,9 @@ export default {
     withinTolerance: '%{within} with an outturn within %{tolerance}',
   },
   cargo: {
+    samePortsMessage: 'This cargo would load and discharge at the same port.',
+    samePorts: 'The same port twice?',
+    vesselIdle: '%{vessel} is still marked idle, so nobody is warned if it stops reporting.',
     beyondTolerance: 'Received differs from loaded by more than %{tolerance}.',
     cancel: 'Cancel cargo',
     cancelMessage: 'A cancelled cargo cannot be reopened. Its reminders stop; its stock and invoices stay.',
@@ -184,7 +192,6 @@ export default {
     skips: 'This skips “%{stage}”.',
     to: 'To',
     underWay: 'Under way',
-    vesselAndLaycan: 'Vessel, laycan',
     withinTolerance: 'Received is within %{tolerance} of loaded.',
   },
   quantity: { nominated: 'Nominated', loaded: 'Loaded', discharged: 'Discharged', received: 'Received' },
@@ -258,6 +265,10 @@ export default {
     reverseTitle: 'Reverse it entirely?',
     rightQty: 'Right quantity',
     rightQtyHint: 'Leave it empty to only reverse the movement.',
+  },
+  movementBeyond: {
+    in: 'Only %{left} of %{cargo} is not yet in a tank.',
+    out: 'This tank holds only %{left} of %{cargo}.',
   },
   movementMark: { corrected: 'Corrected', reversal: 'Reversal', correction: 'Correction' },
   batch: {

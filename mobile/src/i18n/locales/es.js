@@ -128,6 +128,11 @@ export default {
     evening: 'Buenas noches, %{name}',
   },
   dashboard: {
+    opsSteps: 'Nomine la primera carga. Puede añadir puertos y buques sobre la marcha.',
+    adminSteps:
+      'Añada a sus clientes, luego a sus usuarios y a su propio personal. El personal de operaciones nomina las cargas.',
+    firstSteps: 'Primeros pasos',
+    inShared: '%{stock} en tanques compartidos',
     activeBatches: 'Lotes activos',
     activeNote: 'En proceso o en pausa',
     atSeaNote: 'Cargados o en lastre',
@@ -149,6 +154,9 @@ export default {
     withinTolerance: '%{within} con diferencia de hasta el %{tolerance}',
   },
   cargo: {
+    samePortsMessage: 'Esta carga se embarcaría y se descargaría en el mismo puerto.',
+    samePorts: '¿El mismo puerto dos veces?',
+    vesselIdle: '%{vessel} sigue marcado como inactivo: nadie recibirá aviso si deja de informar.',
     beyondTolerance: 'Lo recibido difiere de lo cargado en más del %{tolerance}.',
     cancel: 'Cancelar carga',
     cancelMessage:
@@ -186,7 +194,6 @@ export default {
     skips: 'Se omite «%{stage}».',
     to: 'A',
     underWay: 'En curso',
-    vesselAndLaycan: 'Buque, laycan',
     withinTolerance: 'Lo recibido está dentro del %{tolerance} de lo cargado.',
   },
   quantity: { nominated: 'Nominado', loaded: 'Cargado', discharged: 'Descargado', received: 'Recibido' },
@@ -260,6 +267,10 @@ export default {
     reverseTitle: '¿Revertirlo por completo?',
     rightQty: 'Cantidad correcta',
     rightQtyHint: 'Déjela vacía para solo revertir el movimiento.',
+  },
+  movementBeyond: {
+    in: 'Solo quedan %{left} de %{cargo} fuera de los tanques.',
+    out: 'Este tanque solo contiene %{left} de %{cargo}.',
   },
   movementMark: { corrected: 'Corregido', reversal: 'Reversión', correction: 'Corrección' },
   batch: {

@@ -124,6 +124,11 @@ export default {
   },
   greeting: { morning: 'Bonjour, %{name}', afternoon: 'Bonjour, %{name}', evening: 'Bonsoir, %{name}' },
   dashboard: {
+    opsSteps: 'Nominez la première cargaison. Ports et navires s’ajoutent au fil de la saisie.',
+    adminSteps:
+      'Ajoutez vos clients, puis leurs utilisateurs et votre équipe. L’équipe des opérations nomine les cargaisons.',
+    firstSteps: 'Premiers pas',
+    inShared: '%{stock} en bacs partagés',
     activeBatches: 'Lots actifs',
     activeNote: 'En cours ou en pause',
     atSeaNote: 'En charge ou sur lest',
@@ -145,6 +150,9 @@ export default {
     withinTolerance: '%{within} avec un écart d’au plus %{tolerance}',
   },
   cargo: {
+    samePortsMessage: 'Cette cargaison serait chargée et déchargée dans le même port.',
+    samePorts: 'Deux fois le même port ?',
+    vesselIdle: '%{vessel} est encore marqué inactif : personne ne sera alerté s’il cesse d’émettre.',
     beyondTolerance: 'Le reçu s’écarte du chargé de plus de %{tolerance}.',
     cancel: 'Annuler la cargaison',
     cancelMessage:
@@ -182,7 +190,6 @@ export default {
     skips: 'L’étape « %{stage} » est sautée.',
     to: 'À',
     underWay: 'En cours',
-    vesselAndLaycan: 'Navire, laycan',
     withinTolerance: 'Le reçu est à %{tolerance} au plus du chargé.',
   },
   quantity: { nominated: 'Nominé', loaded: 'Chargé', discharged: 'Déchargé', received: 'Reçu' },
@@ -256,6 +263,10 @@ export default {
     reverseTitle: 'Le contre-passer entièrement ?',
     rightQty: 'Quantité exacte',
     rightQtyHint: 'Laissez vide pour seulement contre-passer le mouvement.',
+  },
+  movementBeyond: {
+    in: 'Il ne reste que %{left} de %{cargo} hors des bacs.',
+    out: 'Ce bac ne contient que %{left} de %{cargo}.',
   },
   movementMark: { corrected: 'Corrigé', reversal: 'Contre-passation', correction: 'Correction' },
   batch: {

@@ -34,6 +34,14 @@ function Nomination({ cargo, contract }) {
         ...(!cargo && { documents: [requiredDocument('bill_of_lading')] }),
       }}
       request={(body) => cargoes.save(cargo?.id, body)}
+      ask={({ loadPortId, dischargePortId }) =>
+        !cargo &&
+        loadPortId === dischargePortId && {
+          title: t('cargo.samePorts'),
+          message: t('cargo.samePortsMessage'),
+          action: t('batch.saveAnyway'),
+        }
+      }
       opens={!cargo && 'Cargo'}
     >
       {({ companyId, unit, laycanEnd }, { set }) => (

@@ -12,7 +12,12 @@ import { ListScreen } from '../../shells/ListScreen';
 import { SummaryHead } from '../../shells/SummaryHead';
 import { cargoTitle, latestQty, Route, StageTrack } from './cargoParts';
 
-const laycanOf = (cargo, format) => `${format.day(cargo.laycanStart)} – ${format.day(cargo.laycanEnd)}`;
+/** The date that matters at the cargo's stage. */
+function keyDate(cargo, t, format) {
+  if (cargo.deliveredAt) return `${t('stage.delivered')} ${format.shortInstant(cargo.deliveredAt)}`;
+  if (cargo.eta && cargo.stage === 'in_transit') return `${t('field.eta')} ${format.shortInstant(cargo.eta)}`;
+  return `${t('cargo.laycan')} ${format.day(cargo.laycanStart)} – ${format.day(cargo.laycanEnd)}`;
+}
 
 function Summary({ item: cargo }) {
   const { t, format } = useWording();
@@ -29,7 +34,9 @@ function Summary({ item: cargo }) {
       <StageTrack stage={cargo.stage} />
       <Row spread>
         <Text kind="small">{cargo.vesselName ?? t('cargo.noVessel')}</Text>
-        <Text kind="small" align="right">{`${t('cargo.laycan')} ${laycanOf(cargo, format)}`}</Text>
+        <Text kind="small" align="right">
+          {keyDate(cargo, t, format)}
+        </Text>
       </Row>
     </>
   );
@@ -74,13 +81,13 @@ export function CargoesScreen({ navigation }) {
         },
         { title: t('cargo.route'), width: 1.1, cell: (cargo) => <Route cargo={cargo} /> },
         {
-          title: t('cargo.vesselAndLaycan'),
+          title: t('field.vesselId'),
           width: 1.3,
           cell: (cargo) => (
             <Pair
               kind="body"
               title={cargo.vesselName ?? t('cargo.noVessel')}
-              detail={laycanOf(cargo, format)}
+              detail={keyDate(cargo, t, format)}
             />
           ),
         },

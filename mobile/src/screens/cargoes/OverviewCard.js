@@ -5,12 +5,14 @@ import { Badge, Status } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Facts, Headline } from '../../components/facts';
 import { FormLink } from '../../components/FormLink';
-import { Ruled } from '../../components/layout';
+import { Row, Ruled } from '../../components/layout';
 import { LinkRow } from '../../components/LinkRow';
 import { Notice } from '../../components/Notice';
+import { useRead } from '../../hooks/reads';
 import { useNow } from '../../hooks/useNow';
 import { useWording } from '../../i18n/wording';
-import { latestQty } from './cargoParts';
+import { vessels } from '../../services/vessels';
+import { latestQty, StageTrack } from './cargoParts';
 
 function LaycanCountdown({ cargo: { laycanOpensAt, laycanClosesAt } }) {
   const { t } = useWording();
@@ -22,6 +24,20 @@ function LaycanCountdown({ cargo: { laycanOpensAt, laycanClosesAt } }) {
   return <Badge tone="red" label={t('cargo.laycanMissed')} />;
 }
 
+/** An idle vessel raises no alert when it falls silent, so a cargo should not sail on one. */
+function IdleVessel({ id }) {
+  const { t } = useWording();
+  const vessel = useRead(vessels.one(id)).data;
+  if (vessel?.status !== 'idle') return null;
+  return (
+    <Notice tone="amber" text={t('cargo.vesselIdle', { vessel: vessel.name })}>
+      <Row>
+        <FormLink to="VoyageForm" params={{ id }} label={t('vessel.updateVoyage')} />
+      </Row>
+    </Notice>
+  );
+}
+
 export function OverviewCard({ cargo }) {
   const { t, format } = useWording();
   const navigation = useNavigation();
@@ -30,6 +46,8 @@ export function OverviewCard({ cargo }) {
   return (
     <Card label={t(`product.${cargo.product}`)} aside={<Status of="stage" value={cargo.stage} />}>
       <Headline figure={format.quantity(latestQty(cargo), cargo.unit)} caption={cargo.grade} />
+      <StageTrack stage={cargo.stage} />
+      {mayReplace && cargo.stage === 'in_transit' && <IdleVessel id={cargo.vesselId} />}
       {cargo.cancelReason && <Notice tone="red" text={t('history.reason', { reason: cargo.cancelReason })} />}
       <Facts
         facts={[

@@ -62,12 +62,14 @@ export function QuantitiesCard({ cargo }) {
           />
         ))}
       </Ruled>
-      <LabelledBar
-        label={t('cargo.dischargeProgress')}
-        figure={format.percent(cargo.dischargeProgress)}
-        share={cargo.dischargeProgress}
-        height={8}
-      />
+      {(isOpen(cargo) || dischargedQty) && (
+        <LabelledBar
+          label={t('cargo.dischargeProgress')}
+          figure={format.percent(cargo.dischargeProgress)}
+          share={cargo.dischargeProgress}
+          height={8}
+        />
+      )}
       <OutturnNotice outturn={cargo.outturn} unit={unit} />
     </Card>
   );

@@ -15,7 +15,7 @@ import { Freshness, PageScroll, TwoColumns } from '../../shells/page';
 import { AlertRow } from '../alerts/AlertRow';
 import { CargoRows } from '../cargoes/cargoParts';
 import { BalanceCards, FigureCards } from './FigureCards';
-import { NeedsAttention, Preview, Shortcuts } from './sections';
+import { FirstSteps, NeedsAttention, Preview, Shortcuts } from './sections';
 import { StageSplit } from './StageSplit';
 
 const partOfDay = (hour) => (hour < 12 ? 'morning' : hour < 18 ? 'afternoon' : 'evening');
@@ -33,6 +33,7 @@ function Overview({ dashboard }) {
 
   return (
     <>
+      <FirstSteps counts={dashboard.cargoesByStage} />
       {!isWide && attention}
       <FigureCards dashboard={dashboard} />
       {outstanding && <BalanceCards outstanding={outstanding} />}

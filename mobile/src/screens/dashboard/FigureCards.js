@@ -35,7 +35,17 @@ function FigureCard({ label, area, filters, icon = AREAS[area].icon, figure, not
 function Utilisation({ storage }) {
   const { t, format } = useWording();
   const measured = storage.filter(({ capacity }) => capacity !== null);
-  if (measured.length === 0) return <Figure>{format.percent(storage.length > 0 ? null : 0)}</Figure>;
+  if (measured.length === 0)
+    return (
+      <>
+        <Figure>{format.percent(storage.length > 0 ? null : 0)}</Figure>
+        {storage.map(({ stock, unit }) => (
+          <Text key={unit} kind="small">
+            {t('dashboard.inShared', { stock: { qty: stock, unit } })}
+          </Text>
+        ))}
+      </>
+    );
   const [first, ...others] = measured;
   return (
     <>
@@ -86,7 +96,7 @@ export function FigureCards({ dashboard }) {
         area="Cargoes"
         filters={{ preset: 'deliveries' }}
         figure={deliveries.total}
-        note={withinTolerance}
+        note={deliveries.total > 0 && withinTolerance}
       />
       <FigureCard
         label={t('dashboard.activeBatches')}

@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { useWording } from '../../i18n/wording';
 import { useOpenArea } from '../../navigation/useAreas';
 import { STATUS_TONES } from '../../statusTones';
-import { TARGET, tones } from '../../theme';
+import { colour, TARGET, tones } from '../../theme';
 
 /** Of two stages that share a status colour, the earlier is paler. */
 const colourOf = (stage) => {
@@ -27,8 +27,8 @@ export function StageSplit({ counts }) {
         {STAGES.map((stage) => (
           <Tap key={stage} onPress={() => open('Cargoes', { preset: stage })}>
             <Row gap={6} style={{ minHeight: TARGET, paddingRight: 4 }}>
-              <Dot colour={colourOf(stage)} />
-              <Text kind="strong" style={{ flexShrink: 0 }}>
+              <Dot colour={counts[stage] ? colourOf(stage) : colour.rule} />
+              <Text kind="strong" tone={counts[stage] ? 'ink' : 'muted'} style={{ flexShrink: 0 }}>
                 {format.number(counts[stage])}
               </Text>
               <Text tone="secondary">{t(`stage.${stage}`)}</Text>

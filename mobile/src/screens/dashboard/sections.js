@@ -1,7 +1,9 @@
 import { alertText } from '@outturn/domain/alerts/text';
 import { useNavigation } from '@react-navigation/native';
+import { useMay } from '../../account';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { FormLink } from '../../components/FormLink';
 import { IconTile } from '../../components/Icon';
 import { Grid, Ruled } from '../../components/layout';
 import { LinkRow } from '../../components/LinkRow';
@@ -32,6 +34,23 @@ export function NeedsAttention({ items }) {
           );
         })}
       </Ruled>
+    </Card>
+  );
+}
+
+/** Until the first cargo, staff are shown where to begin. */
+export function FirstSteps({ counts }) {
+  const { t } = useWording();
+  const [isAdmin, isOps] = [useMay('administer'), useMay('writeOperations')];
+  if (!(isAdmin || isOps) || Object.values(counts).some(Boolean)) return null;
+  return (
+    <Card label={t('dashboard.firstSteps')}>
+      <Text tone="secondary">{t(isAdmin ? 'dashboard.adminSteps' : 'dashboard.opsSteps')}</Text>
+      <Row wrap gap={8}>
+        <FormLink kind="outline" icon="add" may="administer" to="CompanyForm" label={t('company.new')} />
+        <FormLink kind="outline" icon="add" may="administer" to="UserForm" label={t('admin.newUser')} />
+        <FormLink kind="outline" icon="add" to="CargoForm" label={t('cargo.new')} />
+      </Row>
     </Card>
   );
 }

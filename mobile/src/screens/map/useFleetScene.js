@@ -3,7 +3,7 @@ import { useRead } from '../../hooks/reads';
 import { frameOf, pointOf, voyageLines } from '../../maps/scene';
 import { vessels as vesselService } from '../../services/vessels';
 
-const AROUND_ONE_PLACE = 24;
+const DEGREES_AROUND = { fleet: 24, place: 6 };
 
 /** What the Map tab draws for its filters and its chosen vessel or port, and where it looks. */
 export function useFleetScene({ status, product, chosen }) {
@@ -32,8 +32,10 @@ export function useFleetScene({ status, product, chosen }) {
   // The map stays where the user left it while ships move. It is framed anew only for another question.
   const [frame, setFrame] = useState(() => frameOf(vessels.map(pointOf)));
   const showAll = () =>
-    setFrame(frameOf((vessels.length > 0 ? vessels : (fleet?.ports ?? [])).map(pointOf), AROUND_ONE_PLACE));
-  const showPoint = (point) => setFrame(frameOf([point], AROUND_ONE_PLACE));
+    setFrame(
+      frameOf((vessels.length > 0 ? vessels : (fleet?.ports ?? [])).map(pointOf), DEGREES_AROUND.fleet),
+    );
+  const showPoint = (point) => setFrame(frameOf([point], DEGREES_AROUND.place));
   const onFilters = useEffectEvent(showAll);
   const onChosen = useEffectEvent(() => place && chosen.isFromElsewhere && showPoint(pointOf(place)));
   const isLoaded = Boolean(fleet);

@@ -55,7 +55,7 @@ function Figures({ batch, cargo }) {
       ask={ask}
       opens={!batch && 'Batch'}
     >
-      {(values) => {
+      {(values, { set }) => {
         const { progress, outputQty, yield: yielded } = figuresOf(values);
         return (
           <>
@@ -64,7 +64,10 @@ function Figures({ batch, cargo }) {
                 name="cargoId"
                 of="cargo"
                 hint={t('batch.movesNoStock')}
-                onPick={(picked) => setUnit(picked.unit)}
+                onPick={(picked) => {
+                  setUnit(picked.unit);
+                  if (!values.plannedIntake) set({ plannedIntake: latestQty(picked) });
+                }}
               />
             )}
             <FieldPair>

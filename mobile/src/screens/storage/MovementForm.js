@@ -1,5 +1,5 @@
 import { id } from '@outturn/domain/fields';
-import { plus } from '@outturn/domain/numbers/exact';
+import { minus, plus, sum } from '@outturn/domain/numbers/exact';
 import { fitProblem, mostThatFits, ownerOf, signedQty } from '@outturn/domain/tanks/movements';
 import { withSpace } from '@outturn/domain/tanks/rules';
 import { newMovement } from '@outturn/domain/tanks/schemas';
@@ -11,20 +11,33 @@ import { ChoiceField, CustomerField, RecordField } from '../../forms/choiceField
 import { WhenField } from '../../forms/dateFields';
 import { FormScreen } from '../../forms/FormScreen';
 import { NumberField } from '../../forms/textFields';
-import { useRead } from '../../hooks/reads';
+import { usePages, useRead } from '../../hooks/reads';
 import { useWording } from '../../i18n/wording';
 import { pick } from '../../lib/pick';
 import { cargoes } from '../../services/cargoes';
 import { tanks } from '../../services/tanks';
+import { latestQty } from '../cargoes/cargoParts';
 import { Level } from './tankParts';
 
 const schema = newMovement.extend({ tankId: id });
 
-function Preview({ tank, ownerId, movement, onFill }) {
+/** How much of a cargo is left to move: what is not yet in any tank, or what lies in this one. */
+function useLeftOf(cargo, tank, direction) {
+  const holdings = usePages(cargo && cargoes.tanks(cargo.id)).data;
+  if (!cargo || !holdings) return Infinity;
+  if (direction === 'out') return Number(holdings.find(({ tankId }) => tankId === tank.id)?.heldQty ?? 0);
+  return Math.max(
+    0,
+    minus(Math.max(latestQty(cargo), cargo.dischargedQty), sum(holdings.map(({ heldQty }) => heldQty))),
+  );
+}
+
+function Preview({ tank, cargo, ownerId, movement, onFill }) {
   const { t, problemText } = useWording();
   const stock = tank.owners.find(({ companyId }) => companyId === ownerId)?.stock ?? 0;
   const extremes = { highestLevel: tank.balance, lowestStock: stock, stock };
-  const most = mostThatFits(tank, movement.direction, extremes);
+  const left = useLeftOf(cargo, tank, movement.direction);
+  const most = Math.min(left, mostThatFits(tank, movement.direction, extremes));
   const problem = fitProblem(tank, movement, extremes);
 
   return (
@@ -35,7 +48,7 @@ function Preview({ tank, ownerId, movement, onFill }) {
           <Button
             kind="link"
             label={t('movement.most', { qty: { qty: most, unit: tank.unit } })}
-            onPress={() => onFill(Number(most))}
+            onPress={() => onFill(most)}
           />
         )
       }
@@ -44,6 +57,15 @@ function Preview({ tank, ownerId, movement, onFill }) {
         <Notice tone="amber" text={problemText(problem)} />
       ) : (
         <Level tank={withSpace({ ...tank, balance: plus(tank.balance, signedQty(movement)) })} />
+      )}
+      {!problem && movement.qty > left && (
+        <Notice
+          tone="amber"
+          text={t(`movementBeyond.${movement.direction}`, {
+            cargo: cargo.reference,
+            left: { qty: left, unit: tank.unit },
+          })}
+        />
       )}
     </Card>
   );
@@ -58,6 +80,7 @@ function Fields({ values: { tankId, cargoId, companyId, direction, qty }, set })
 
   return (
     <>
+      <ChoiceField name="direction" options={optionsOf('direction', DIRECTIONS)} />
       <RecordField
         name="tankId"
         label={t('tank.one')}
@@ -65,7 +88,7 @@ function Fields({ values: { tankId, cargoId, companyId, direction, qty }, set })
         filters={cargo && { ...pick(cargo, 'product unit'), usableBy: cargo.companyId }}
         onPick={forgetOwner}
       />
-      <ChoiceField name="direction" options={optionsOf('direction', DIRECTIONS)} />
+
       <RecordField
         optional
         name="cargoId"
@@ -78,6 +101,7 @@ function Fields({ values: { tankId, cargoId, companyId, direction, qty }, set })
       {ownerId && (
         <Preview
           tank={tank}
+          cargo={cargo}
           ownerId={ownerId}
           movement={{ direction, qty: qty ?? 0 }}
           onFill={(most) => set({ qty: most })}
