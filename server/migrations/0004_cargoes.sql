@@ -104,6 +104,23 @@ end $$;
 create trigger renamed after update of name on companies for each row execute function reindex_cargoes();
 create trigger renamed after update of name on vessels for each row execute function reindex_cargoes();
 
+-- Spares the dashboard from counting every cargo there has ever been.
+create table cargo_counts (
+  company_id uuid not null,
+  stage text not null,
+  count int not null,
+  primary key (company_id, stage)
+) with (fillfactor = 50);
+
+create function count_cargo() returns trigger language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  update cargo_counts set count = count - 1 where company_id = old.company_id and stage = old.stage;
+  insert into cargo_counts values (new.company_id, new.stage, 1)
+    on conflict (company_id, stage) do update set count = cargo_counts.count + 1;
+  return null;
+end $$;
+create trigger counted after insert or update of stage on cargoes for each row execute function count_cargo();
+
 create table documents (
   id uuid primary key default gen_random_uuid(),
   seq bigint generated always as identity,
@@ -130,10 +147,10 @@ create table document_files (
 alter table document_files alter content set storage external;
 
 call allow('customer', 'select', 'ports');
-call allow('customer', 'select', 'contracts, cargoes, documents', 'company_id = (select caller_company())');
+call allow('customer', 'select', 'contracts, cargoes, cargo_counts, documents', 'company_id = (select caller_company())');
 call allow('customer_viewer', 'select', 'document_files',
   $$exists (select from documents d where d.id = document_files.id and d.type <> 'invoice_copy')$$);
 call allow('customer_finance', 'select', 'document_files', 'exists (select from documents d where d.id = document_files.id)');
-call allow('staff', 'select', 'ports, vessels, contracts, cargoes, documents, document_files');
+call allow('staff', 'select', 'ports, vessels, contracts, cargoes, cargo_counts, documents, document_files');
 call allow('ops_staff', 'insert; update', 'cargoes, document_files');
 call allow('ops_staff', 'insert; update; delete', 'ports, vessels, contracts, documents');

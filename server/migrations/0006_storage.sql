@@ -111,13 +111,29 @@ create table batches (
   started_at timestamptz check ((started_at is null) = (status = 'scheduled')),
   completed_at timestamptz check ((completed_at is not null) = (status = 'completed')),
   version int not null default 1,
-  search text generated always as ('rb-' || seq || ' rb' || seq) stored,
+  search text not null,
   unique (id, company_id),
   foreign key (cargo_id, company_id, product, unit) references cargoes (id, company_id, product, unit)
 );
 create index on batches (company_id, seq);
 create index on batches (status, seq);
 create index on batches (cargo_id);
+
+-- A batch is also found by whatever finds its cargo.
+create function index_batch() returns trigger language plpgsql as $$
+begin
+  new.search := concat_ws(' ', 'rb-' || new.seq, 'rb' || new.seq, (select search from cargoes where id = new.cargo_id));
+  return new;
+end $$;
+create trigger index_batch before insert or update of search on batches for each row execute function index_batch();
+
+create function reindex_batches() returns trigger language plpgsql as $$
+begin
+  update batches set search = '' where cargo_id = new.id;
+  return null;
+end $$;
+create trigger reindexed after update on cargoes for each row when (old.search <> new.search)
+  execute function reindex_batches();
 
 call allow('customer', 'select', 'batches', 'company_id = (select caller_company())');
 call allow('staff', 'select', 'batches');

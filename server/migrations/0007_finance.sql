@@ -58,6 +58,7 @@ create table payments (
   ref text,
   reverses_id uuid unique references payments,
   reason text,
+  search text generated always as (searchable(ref)) stored,
   check (case when reverses_id is null then amount > 0 else amount < 0 and reason is not null end),
   foreign key (invoice_id, company_id, currency) references invoices (id, company_id, currency)
 );

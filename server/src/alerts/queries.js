@@ -15,6 +15,9 @@ const UNREAD = sql`
   a.seq > (select alerts_read_through from users where id = caller_id())
   and not exists (select from alert_reads where alert_seq = a.seq)`;
 
+const NEWEST_READ = sql`greatest(
+  (select alerts_read_through from users where id = caller_id()), (select max(alert_seq) from alert_reads))`;
+
 export const alerts = collection({
   table: 'alerts',
   alias: 'a',
@@ -22,7 +25,7 @@ export const alerts = collection({
   order: newestFirst('a'),
   filters: {
     category: isAnyOf('a.category'),
-    unread: (isUnread) => (isUnread ? UNREAD : sql`not (${UNREAD})`),
+    unread: (isUnread) => (isUnread ? UNREAD : sql`a.seq <= ${NEWEST_READ} and not (${UNREAD})`),
   },
   present: (alert, { wording }) => presentAlert(alert, wording),
 });

@@ -35,7 +35,7 @@ export async function documentAlerts(call, scope, most = null) {
   const candidates = await documents.all(
     call,
     sql`d.required and d.file_name is null and d.due_at <= ${dateAhead(call.now, DOCUMENT_NOTICE)}
-      and d.cargo_id in (select c.id from cargoes c where ${scope} and c.stage <> 'cancelled')
+      and exists (select from cargoes c where c.id = d.cargo_id and ${scope} and c.stage <> 'cancelled' offset 0)
       order by d.due_at limit ${most}`,
   );
   if (candidates.length === 0) return [];
@@ -72,8 +72,18 @@ export async function reportSilence(call, scope) {
   raise(call, await silenceAlerts(call, scope));
 }
 
+// Late invoices and documents pile up, so those whose `once` key is stored are not fetched every minute.
+const unannounced = (key) => sql`not exists (select from alerts where once = concat_ws(' ', ${key}))`;
+
+const TIMED_RULES = [
+  [laycanAlerts, EVERYTHING],
+  [documentAlerts, unannounced(sql`'document', d.id, d.due_at, d.company_id`)],
+  [silenceAlerts, EVERYTHING],
+  [overdueAlerts, unannounced(sql`'overdue', i.id, i.due_date, i.company_id`)],
+];
+
 export async function raiseTimedAlerts(job) {
-  for (const alertsOf of [laycanAlerts, documentAlerts, silenceAlerts, overdueAlerts]) {
-    await job.transact(async (call) => raise(call, await alertsOf(call, EVERYTHING)));
+  for (const [alertsOf, scope] of TIMED_RULES) {
+    await job.transact(async (call) => raise(call, await alertsOf(call, scope)));
   }
 }

@@ -2,7 +2,7 @@ import { withBatchFigures } from '@outturn/domain/batches/rules';
 import sql from 'sql-template-tag';
 import { collection } from '../db/collection.js';
 import { newestFirst } from '../db/paging.js';
-import { columns, equals, isAnyOf } from '../db/statements.js';
+import { columns, equals, isAnyOf, matches } from '../db/statements.js';
 
 export const batches = collection({
   table: 'batches',
@@ -12,7 +12,7 @@ export const batches = collection({
     c.reference as "cargoReference", c.grade, (select name from companies where id = b.company_id) as "companyName"`,
   joins: sql`left join cargoes c on c.id = b.cargo_id`,
   order: newestFirst('b'),
-  search: (pattern) => sql`(b.search like ${pattern} or c.search like ${pattern})`,
+  search: matches('b.search'),
   filters: { status: isAnyOf('b.status'), cargoId: equals('b.cargo_id') },
   present: withBatchFigures,
 });

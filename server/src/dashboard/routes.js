@@ -20,7 +20,7 @@ const newest = async (records, call, filters) =>
   (await records.page(call, { query: { ...filters, limit: SHORT_LIST } })).items;
 
 async function countByStage({ db }) {
-  const counts = await db.rows(sql`select stage, count(*) from cargoes group by stage`);
+  const counts = await db.rows(sql`select stage, sum(count) as count from cargo_counts group by stage`);
   return Object.fromEntries(
     STAGES.map((stage) => [stage, counts.find((row) => row.stage === stage)?.count ?? 0]),
   );

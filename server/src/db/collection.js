@@ -6,6 +6,7 @@ import { toPage } from './paging.js';
 import { insert } from './statements.js';
 
 const MOST_SEARCH_WORDS = 6;
+const NEWEST_TO_SEARCH = 3000;
 
 const patternsOf = (q) =>
   q
@@ -59,18 +60,25 @@ export function collection({
 
   async function page(call, { query = call.query, within } = {}) {
     const chosen = conditionsOf(call, query);
-    const conditions = [
-      ...chosen,
-      ...(within ? [within] : []),
-      ...(query.cursor ? [order.after(query.cursor)] : []),
-    ];
-    const statement = sql`
-      select ${select}, ${order.sortKey} from ${source} ${joins} ${where(conditions)}
-      order by ${order.by} limit ${raw(String(query.limit + 1))}`;
-    const { items, nextCursor } = toPage(
-      await call.db.rows(chosen.length > 0 ? unprepared(statement) : statement),
-      query.limit,
-    );
+    const range = [...(within ? [within] : []), ...(query.cursor ? [order.after(query.cursor)] : [])];
+
+    function read(from, by) {
+      const statement = sql`
+        select ${select}, ${order.sortKey} from ${from} ${joins} ${where([...chosen, ...range])}
+        order by ${by} limit ${raw(String(query.limit + 1))}`;
+      return call.db.rows(chosen.length > 0 || within ? unprepared(statement) : statement);
+    }
+
+    // Row policies hide from the planner how common a word is. A common one fills the page from the newest
+    // rows, and a rare one is found soonest through the search index.
+    async function searched() {
+      const newest = sql`select * from ${source} ${where(range)} order by ${order.by} limit ${NEWEST_TO_SEARCH}`;
+      const rows = await read(sql`(${newest}) ${raw(alias)}`, order.by);
+      return rows.length > query.limit ? rows : read(source, order.withoutIndex);
+    }
+
+    const rows = await (query.q && order.withoutIndex ? searched() : read(source, order.by));
+    const { items, nextCursor } = toPage(rows, query.limit);
     return { items: items.map((row) => present(row, call)), nextCursor };
   }
 

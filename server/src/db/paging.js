@@ -30,7 +30,10 @@ function ordering(keys, direction) {
 
 export const ascending = (keys) => ordering(keys, 'asc');
 export const descending = (keys) => ordering(keys, 'desc');
-export const newestFirst = (alias) => descending({ [`${alias}.seq`]: 'int' });
+export const newestFirst = (alias) => ({
+  ...descending({ [`${alias}.seq`]: 'int' }),
+  withoutIndex: raw(`${alias}.seq + 0 desc`),
+});
 
 /** Makes a page of `limit` rows from the `limit + 1` that were asked for. */
 export function toPage(rows, limit) {

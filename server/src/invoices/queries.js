@@ -2,7 +2,7 @@ import { AGEING, totalsOf, withStanding } from '@outturn/domain/invoices/standin
 import sql, { empty, join } from 'sql-template-tag';
 import { collection } from '../db/collection.js';
 import { newestFirst } from '../db/paging.js';
-import { columns, equals, matchesWithCompany } from '../db/statements.js';
+import { columns, equals, matches, matchesWithCompany } from '../db/statements.js';
 
 // A late, part-paid invoice is in the overdue filter as well as its own.
 const STATUS_FILTERS = {
@@ -45,7 +45,7 @@ export const payments = collection({
     ${columns('p', 'id invoiceId amount currency at ref reversesId reason')},
     (select count(*) > 0 from payments where reverses_id = p.id) as reversed`,
   order: newestFirst('p'),
-  search: (pattern) => sql`searchable(p.ref) like ${pattern}`,
+  search: matches('p.search'),
   filters: { invoiceId: equals('p.invoice_id') },
 });
 
