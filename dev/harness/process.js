@@ -1,13 +1,20 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { createInterface } from 'node:readline';
-import { fileURLToPath } from 'node:url';
 
-const START = fileURLToPath(new URL('../../server/src/commands/start.js', import.meta.url));
+const ROOT = new URL('../..', import.meta.url);
+const START = JSON.parse(readFileSync(new URL('package.json', ROOT)))
+  .scripts.start.split(' ')
+  .slice(1)
+  .filter((word) => !word.startsWith('--env-file'));
 
 /** Runs what `npm start` runs, or another `script`, until it says where it listens. */
-export async function startProcess(environment, script = START) {
-  const child = spawn(process.execPath, [script], { env: { ...process.env, ...environment } });
+export async function startProcess(environment, script) {
+  const child = spawn(process.execPath, script ? [script] : START, {
+    cwd: ROOT,
+    env: { ...process.env, ...environment },
+  });
   const errors = [];
   const exited = once(child, 'close').then(([code]) => code);
   child.stderr.on('data', (text) => errors.push(String(text)));

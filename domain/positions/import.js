@@ -41,11 +41,18 @@ export async function importPositions({ readRows, fleet, store, dateOrder, now, 
     });
   }
 
-  async function flush() {
-    const batch = reports.splice(0);
+  async function storeAndCount(batch) {
     const stored = batch.length > 0 ? await store(batch) : 0;
     outcome.stored += stored;
     outcome.repeated += batch.length - stored;
+  }
+
+  // One batch is stored while the next is read. Its failure is thrown when it is next waited for.
+  let storing;
+  async function flush() {
+    await storing;
+    storing = storeAndCount(reports.splice(0));
+    storing.catch(() => {});
   }
 
   for await (const rows of readRows()) {
@@ -59,6 +66,7 @@ export async function importPositions({ readRows, fleet, store, dateOrder, now, 
     if (reports.length >= REPORTS_AT_ONCE) await flush();
   }
   await flush();
+  await storing;
   return {
     ...outcome,
     problems: [...problems.skipped.values(), ...problems.unknown.values()].sort((a, b) => a.line - b.line),

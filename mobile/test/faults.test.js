@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { adapterFor } from '../../dev/fake/adapter';
 import { boundedQueries } from '../src/offline/snapshot';
 import { open, sees, seesNo, signIn, startApp, tap, type, w } from './app';
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { requestForegroundPermissionsAsync } from 'expo-location';
 import { camera } from 'react-native-maps';
 import { open, sees, tap, w } from './app';
@@ -38,7 +38,9 @@ it('frames the fleet on Google’s map, moves it live across 180°, and hides �
   await act(() => w.ops.post(path, { lat: 30, lon: -178, speedKn: 11 }));
   await tap('Tern');
   await sees('11 kn');
-  expect(screen.UNSAFE_getByType('Marker').props.coordinate).toEqual({ latitude: 30, longitude: -178 });
+  await waitFor(() =>
+    expect(screen.UNSAFE_getByType('Marker').props.coordinate).toEqual({ latitude: 30, longitude: -178 }),
+  );
 
   requestForegroundPermissionsAsync.mockResolvedValue({ status: 'denied', granted: false });
   await tap('Centre on me');

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FormLink } from '../../components/FormLink';
 import { IconTile } from '../../components/Icon';
-import { Grid, Ruled } from '../../components/layout';
+import { Grid, Row, Ruled } from '../../components/layout';
 import { LinkRow } from '../../components/LinkRow';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
