@@ -147,3 +147,33 @@ test('imported positions move a customer’s marker, and a route is planned by p
   await viewer.tap('Close', 'Product', 'LPG');
   await viewer.sees('0 vessels');
 });
+
+test('a tank added from its picker is chosen, and takes no more than the cargo has left', async ({
+  w,
+  open,
+}) => {
+  const cargo = await w.make.cargoAt('at_terminal');
+  await w.ops.patch(`/cargoes/${cargo.id}`, { loadedQty: 90_000 });
+  await w.ops.post(`/tanks/${(await w.make.tank()).id}/movements`, {
+    direction: 'in',
+    qty: 60_000,
+    cargoId: cargo.id,
+  });
+  const ops = await open('ops', `/cargoes/${cargo.id}`, { viewport: DESK });
+  await ops.tap('Record movement', /^Tank: /, 'Add tank');
+  await ops.type({ Terminal: 'Botlek', 'Tank name': 'B-2', Capacity: '500,000' });
+  await ops.tap('Save');
+  await ops.sees('B-2 · Botlek', 'Use the most: 30,000 bbl');
+  await ops.type({ Quantity: '300,000' });
+  await ops.sees('Only 30,000 bbl of OT-1001 is not yet in a tank.');
+});
+
+test('the browser’s Back withdraws a question about the screen that it leaves', async ({ w, open }) => {
+  const { id } = await w.make.cargoAt('vessel_assigned');
+  const ops = await open('ops', '/cargoes');
+  await ops.tap(/^OT-1001/, 'Start loading');
+  await expect(ops.role('button', 'Confirm')).toBeVisible();
+  await ops.page.goBack();
+  await expect(ops.role('button', 'Confirm')).toBeHidden();
+  expect((await w.ops.get(`/cargoes/${id}`)).stage).toBe('vessel_assigned');
+});

@@ -1,4 +1,5 @@
 import { DAY, MINUTE, toInstant, utcDate } from '@outturn/domain/time';
+import { runTask } from '@outturn/server/jobs/runner';
 import { tellFinance } from './financeStory.js';
 import { COMPANIES, LOGINS } from './logins.js';
 import { PORTS } from './ports.js';
@@ -137,4 +138,5 @@ export async function seedDemo(stack) {
     stack.clock.set(instant(day));
     for (const step of steps) await step();
   }
+  await runTask(stack.services, 'raiseTimedAlerts');
 }

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
+import { CHROMIUM_PATH } from './local.js';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
@@ -7,7 +8,7 @@ function findChromium() {
   const onPath = process.env.PATH.split(delimiter).flatMap((folder) =>
     NAMES.map((name) => join(folder, name)),
   );
-  const found = process.env.CHROMIUM_PATH ?? onPath.find((path) => existsSync(path));
+  const found = CHROMIUM_PATH || onPath.find((path) => existsSync(path));
   if (!found) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
   return found;
 }

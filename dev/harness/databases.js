@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { migrate, withConnection } from '@outturn/server/db/migrate';
 import { readDatabaseUrl, SetupError } from '@outturn/server/settings';
+import { DATABASE_URL } from './local.js';
 
-const serverUrl = () =>
-  readDatabaseUrl({ DATABASE_URL: process.env.DATABASE_URL || 'postgres://localhost/postgres' });
+const serverUrl = () => readDatabaseUrl({ DATABASE_URL: DATABASE_URL || 'postgres://localhost/postgres' });
 
 export function urlOfDatabase(name) {
   const url = new URL(serverUrl());

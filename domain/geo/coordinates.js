@@ -5,7 +5,7 @@ const AXES = {
   lon: { limit: 180, hemispheres: 'EW', unreadable: 'notLongitude' },
 };
 const LONGEST_COORDINATE = 40;
-const DECIMAL_DEGREES = /^[-+]?\d*\.?\d+(e-\d+)?$/i;
+const DECIMAL_DEGREES = /^[-+]?\d*\.?\d+(e[-+]\d+)?$/i;
 const ANGLE = /^([NSEW]?) ?([-+]?)((?:\d{1,3} ){0,2}\d{1,3}(?:\.\d+)?) ?([NSEW]?)$/;
 
 function readAngle(typed, hemispheres) {
@@ -13,7 +13,7 @@ function readAngle(typed, hemispheres) {
     .toUpperCase()
     .replace(',', '.')
     .replace(/[−–]/, '-')
-    .replace(/(\d)-/g, '$1 ')
+    .replace(/(\d)-(?=\d)/g, '$1 ')
     .replace(/[\s°º˚'’′"”″:]+/g, ' ')
     .trim();
   const match = ANGLE.exec(plain);

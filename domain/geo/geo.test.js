@@ -11,11 +11,12 @@ it.each([
   ['−0°30’', 'lat', -0.5],
   ['095°17.1W', 'lon', -95.285],
   ['-179,5227', 'lon', -179.5227],
+  ['-1.795227E+02', 'lon', -179.5227],
 ])('reads %s', (typed, axis, value) => {
   expect(readCoordinate(typed, axis)).toEqual({ value });
 });
 
-it.each(['', '90.1', "25°60'N", "25°10'E", '-25N', '51 4', '25.5 10 N', 'north'])(
+it.each(['', '90.1', "25°60'N", "25°10'E", '-25N', '51 4', '25.5 10 N', '25.5-', 'north'])(
   'takes %j for no latitude',
   (typed) => {
     expect(readCoordinate(typed, 'lat').problem.code).toBe('notLatitude');

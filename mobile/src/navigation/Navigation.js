@@ -42,6 +42,7 @@ export function Navigation() {
     };
   });
   const [route, setRoute] = useState(null);
+  const [area, setArea] = useState('Dashboard');
   const screen = route?.name;
 
   const openAlert = useOpenAlert((name, params) => navigator.dispatch(StackActions.push(name, params)));
@@ -58,7 +59,9 @@ export function Navigation() {
   );
 
   function notePlace() {
-    setRoute(navigator.getCurrentRoute());
+    const current = navigator.getCurrentRoute();
+    setRoute(current);
+    if (!SCREENS[current?.name]?.isForm) setArea(areaOf(current?.name));
     if (session.store.getState().user)
       session.store.setState({ lastPlace: { userId: user.id, state: navigator.getRootState() } });
   }
@@ -85,7 +88,7 @@ export function Navigation() {
       >
         {isWide && (
           <Sidebar
-            current={areaOf(screen)}
+            current={area}
             isCovered={Boolean(SCREENS[screen]?.isForm) && may(user, SCREENS[screen].may)}
             onOpen={openArea}
           />

@@ -15,7 +15,7 @@ import { cargoTitle, latestQty, Route, StageTrack } from './cargoParts';
 /** The date that matters at the cargo's stage. */
 function keyDate(cargo, t, format) {
   if (cargo.deliveredAt) return `${t('stage.delivered')} ${format.shortInstant(cargo.deliveredAt)}`;
-  if (cargo.eta && cargo.stage === 'in_transit') return `${t('field.eta')} ${format.shortInstant(cargo.eta)}`;
+
   return `${t('cargo.laycan')} ${format.day(cargo.laycanStart)} – ${format.day(cargo.laycanEnd)}`;
 }
 
