@@ -67,9 +67,12 @@ export const anyOf = (values) =>
     .transform((list) => [...new Set(list.split(','))])
     .pipe(z.array(z.enum(values)));
 
-/** The query of a list: paging, search and the given filters. */
-export const listQuery = (filters = {}) =>
+/** The query of a list: paging and the given filters. */
+export const pageQuery = (filters) =>
   z
-    .strictObject({ ...filters, q: text(100), cursor: z.string().max(2000) })
+    .strictObject({ ...filters, cursor: z.string().max(2000) })
     .partial()
     .extend({ limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(50) });
+
+/** For a list that can also be searched. */
+export const listQuery = (filters) => pageQuery({ ...filters, q: text(100) });

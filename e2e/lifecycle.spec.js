@@ -51,6 +51,8 @@ test('a cargo goes through every stage, three tanks and the refinery to delivery
     mimeType: 'application/pdf',
     buffer: await pdfOf('Bill of lading'),
   });
+  await ops.sees('bill.pdf');
+  await expect(ops.text(/^(Uploading|Processing)/)).toBeHidden();
   await ops.upload('Upload: Certificate of quality', {
     name: 'scan.jpg',
     mimeType: 'image/jpeg',

@@ -61,9 +61,10 @@ test('a passkey is added, named and signs in; a replayed, late or removed one is
 test('a session that expires on a cargo returns to that cargo', async ({ w, open }) => {
   const { id } = await w.make.cargo();
   const user = await open('viewerA', '/cargoes');
-  await user.sees('OT-1001');
-  w.clock.advance(31 * DAY);
   await user.tap(/^OT-1001/);
+  await user.sees('Quantities');
+  w.clock.advance(31 * DAY);
+  await (await w.signIn(EMAILS.ops)).patch(`/cargoes/${id}`, { grade: 'Murban' });
   await user.sees(/^Your session has ended/);
   expect(await user.page.evaluate(() => JSON.stringify(localStorage))).not.toContain('OT-1001');
   await signInOnPage(user.page, w.mailbox, EMAILS.viewerA);

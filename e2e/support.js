@@ -71,7 +71,8 @@ export const test = base.extend({
         ...options,
       });
       contexts.push(context.on('weberror', (error) => errors.push(error.error().stack)));
-      const page = await context.newPage();
+      // Playwright catches file choosers only a moment after it is first asked to.
+      const page = (await context.newPage()).on('filechooser', () => {});
       await page.goto(path);
       await signInOnPage(page, stack.mailbox, EMAILS[who] ?? who);
       return personAt(page);

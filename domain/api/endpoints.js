@@ -3,7 +3,7 @@ import { batchEdit, batchQuery, newBatch } from '../batches/schemas.js';
 import { cargoEdit, cargoQuery, newCargo } from '../cargoes/schemas.js';
 import { contractEdit, contractQuery, newContract } from '../contracts/schemas.js';
 import { documentEdit, newDocument } from '../documents/schemas.js';
-import { listQuery } from '../fields.js';
+import { listQuery, pageQuery } from '../fields.js';
 import * as finance from '../invoices/schemas.js';
 import * as people from '../people/schemas.js';
 import { newPort, portEdit } from '../ports/schemas.js';
@@ -13,7 +13,7 @@ import * as fleet from '../vessels/schemas.js';
 import * as a from './answers.js';
 
 const one = (may, answer, query) => ({ may, answer, query });
-const list = (may, item, query = listQuery()) => ({ may, answer: a.page(item), query });
+const list = (may, item, query = pageQuery()) => ({ may, answer: a.page(item), query });
 const act = (may, answer = a.done, body = undefined) => ({ may, answer, body });
 const add = (may, answer, body) => ({ may, answer, body, status: 201 });
 
@@ -56,12 +56,12 @@ export const ENDPOINTS = {
   'POST /feed-keys': { ...add('administer', a.newFeedKey, people.naming), answersSecret: true },
   'DELETE /feed-keys/:id': act('administer'),
 
-  'GET /ports': list('readOperations', a.port),
+  'GET /ports': list('readOperations', a.port, listQuery()),
   'POST /ports': add('writeOperations', a.port, newPort),
   'GET /ports/:id': one('readOperations', a.port),
   'PATCH /ports/:id': act('writeOperations', a.port, portEdit),
   'DELETE /ports/:id': act('writeOperations'),
-  'GET /time-zones': list('readOperations', a.timeZone),
+  'GET /time-zones': list('readOperations', a.timeZone, listQuery()),
 
   'GET /fleet': one('readOperations', a.fleet),
   'GET /vessels': list('readOperations', a.vesselSummary, fleet.vesselQuery),
