@@ -134,11 +134,21 @@ create table documents (
   file_type text,
   file_size int,
   uploaded_at timestamptz,
+  lapsed boolean not null default false,
   version int not null default 1,
   foreign key (cargo_id, company_id) references cargoes (id, company_id)
 );
 create index on documents (cargo_id, seq);
-create index on documents (due_at) where required and file_name is null;
+create index on documents (due_at) where required and file_name is null and not lapsed;
+
+-- A cancelled cargo's documents stay missing for good, so they leave the index that reminders search.
+create function lapse_documents() returns trigger language plpgsql as $$
+begin
+  update documents set lapsed = true where cargo_id = new.id;
+  return null;
+end $$;
+create trigger cancelled after update of stage on cargoes for each row when (new.stage = 'cancelled')
+  execute function lapse_documents();
 
 create table document_files (
   id uuid primary key references documents on delete cascade,

@@ -34,7 +34,7 @@ export async function laycanAlerts(call, scope, most = null) {
 export async function documentAlerts(call, scope, most = null) {
   const candidates = await documents.all(
     call,
-    sql`d.required and d.file_name is null and d.due_at <= ${dateAhead(call.now, DOCUMENT_NOTICE)}
+    sql`d.required and d.file_name is null and not d.lapsed and d.due_at <= ${dateAhead(call.now, DOCUMENT_NOTICE)}
       and exists (select from cargoes c where c.id = d.cargo_id and ${scope} and c.stage <> 'cancelled' offset 0)
       order by d.due_at limit ${most}`,
   );
