@@ -12,6 +12,9 @@ import { createWorkload } from './workload.js';
 const CLIENTS = 8;
 const RECOVERY_MS = 20_000;
 
+// Graphile Worker prints a trace when a worker ends on a lost connection. The server then starts another.
+const isWorkerTrace = (text) => /^Trace: .*graphile-worker.dist.main\.js/s.test(text);
+
 function seededRandom(seed) {
   const numbers = fc.sample(fc.noBias(fc.nat()), { seed, numRuns: 50_021 });
   let drawn = 0;
@@ -103,7 +106,11 @@ export async function runDrill({ writes, faults, awayMs, seed }) {
     return {
       ...counts,
       faults,
-      problems: { ...(await audit(w, acknowledged)), unexpected, serverErrors: serverErrors.flat() },
+      problems: {
+        ...(await audit(w, acknowledged)),
+        unexpected,
+        serverErrors: serverErrors.flat().filter((text) => !isWorkerTrace(text)),
+      },
     };
   } finally {
     isRunning = false;
