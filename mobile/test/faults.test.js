@@ -80,9 +80,9 @@ it('shows a failure as a failure, not as zeros', async () => {
 });
 
 it('starts offline from its snapshot, blocks writes, and recovers by itself', async () => {
-  await w.make.cargo();
+  await w.make.cargo({ nominatedQty: 654_321 });
   await open('ops');
-  await snapshotHolds('OT-1001');
+  await snapshotHolds('"nominatedQty":654321');
   screen.unmount();
 
   w.setOffline(true);
