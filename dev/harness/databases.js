@@ -17,7 +17,11 @@ export const onServer = (statement, values) =>
 export const databaseExists = async (name) =>
   (await onServer('select from pg_database where datname = $1', [name])).length > 0;
 
-export const dropDatabase = (name) => onServer(`drop database if exists ${name} with (force)`);
+// Only a superuser may force autovacuum out of a database, but a plain drop stops it for anyone.
+export const dropDatabase = (name) =>
+  onServer(`drop database if exists ${name} with (force)`).catch(() =>
+    onServer(`drop database if exists ${name}`),
+  );
 
 export async function createEmptyDatabase(name = `outturn_test_${randomBytes(6).toString('hex')}`) {
   await onServer(`create database ${name}`).catch((error) => {
