@@ -30,6 +30,19 @@ describeContract('refining', (w) => {
     ).toBe('repeatedProduct');
   });
 
+  it('can be deleted until it starts, which its cargo’s history keeps', async () => {
+    const started = await w.make.batch({ status: 'processing' });
+    const mistaken = await w.make.batch({ cargoId: started.cargoId });
+    expect((await refusalOf(w.ops.delete(`/batches/${started.id}`))).code).toBe('batchKept');
+    await w.ops.delete(`/batches/${mistaken.id}`);
+    expect((await refusalOf(w.ops.get(`/batches/${mistaken.id}`))).status).toBe(404);
+    expect((await w.viewerA.get(`/cargoes/${started.cargoId}`)).batchId).toBe(started.id);
+    expect((await w.viewerA.items(`/cargoes/${started.cargoId}/history`))[0]).toMatchObject({
+      action: 'batchRemoved',
+      subject: mistaken.reference,
+    });
+  });
+
   it('never returns to scheduled, and after completion changes only figures, with a reason', async () => {
     const batch = await w.make.batch();
     const { startedAt } = await edit(batch, { status: 'processing' });

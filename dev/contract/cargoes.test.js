@@ -120,6 +120,30 @@ describeContract('cargoes', (w) => {
     });
   });
 
+  it('replaces a co-loaded vessel for all the cargoes or none, and tells each customer of their own', async () => {
+    const { id: vesselId } = await w.make.vessel();
+    const ofA = await w.make.cargoAt('loading', { vesselId });
+    const ofB = await w.make.cargoAt('vessel_assigned', { vesselId, companyId: w.b.id });
+    const substitute = await w.make.vessel();
+    const replace = (...moved) =>
+      w.ops.post(`/vessels/${vesselId}/replacement`, {
+        vesselId: substitute.id,
+        cargoIds: moved.map(({ id }) => id),
+        reason: 'Failed vetting',
+      });
+
+    expect((await refusalOf(replace(ofA, await w.make.cargoAt('loading')))).code).toBe('cargoNotAboard');
+    expect(await w.ops.items(`/cargoes?vesselId=${substitute.id}`)).toEqual([]);
+
+    expect((await replace(ofA, ofB)).items).toMatchObject([
+      { vesselId: substitute.id },
+      { vesselId: substitute.id },
+    ]);
+    const told = (await w.viewerB.items('/alerts?category=operational')).map(({ title }) => title);
+    expect(told).toEqual([`${ofB.reference}: vessel replaced`]);
+    expect((await w.viewerA.items(`/cargoes/${ofA.id}/history`))[0].reason).toBe('Failed vetting');
+  });
+
   it('fixes the company always, and product and unit once anything links to it', async () => {
     const cargo = await w.make.cargo();
     expect((await refusalOf(edit(cargo, { companyId: w.b.id }))).code).toBe('companyFixed');

@@ -82,6 +82,9 @@ describeContract('vessels', (w) => {
     expect(cargo.eta).toBeNull();
     await edit(vessel, { destPortId: w.to.id });
     expect(await w.viewerA.get(`/cargoes/${cargo.id}`)).toMatchObject({ eta, etaPortName: 'Rotterdam' });
+    expect(await w.viewerA.items(`/cargoes?vesselId=${vessel.id}`)).toMatchObject([
+      { eta, etaPortName: 'Rotterdam' },
+    ]);
     await edit(vessel, { destPortId: w.from.id });
     expect((await w.make.cargoAt('at_terminal', { vesselId: vessel.id })).eta).toBeNull();
   });

@@ -1,6 +1,7 @@
 import { batchCompleted } from '@outturn/domain/alerts/rules/batchCompleted';
 import {
   BATCH_HISTORY_FIELDS,
+  checkBatchRemovable,
   planBatch,
   planBatchEdit,
   withBatchFigures,
@@ -48,6 +49,15 @@ export default {
       now: call.now,
     });
     return afterSaving(call, batches.update(call, changes), before);
+  },
+  'DELETE /batches/:id'(call) {
+    const batch = batches.get(call);
+    checkBatchRemovable(batch);
+    const cargo = cargoes.stored(call, batch.cargoId);
+    cargo.batchId =
+      batches.all(call, ({ id, cargoId }) => cargoId === cargo.id && id !== batch.id)[0]?.id ?? null;
+    keepHistory(call, [], { action: 'batchRemoved', after: cargo, subject: batch.reference });
+    batches.remove(call);
   },
   'GET /batches/:id/history': historyOf(batches),
 };

@@ -2,10 +2,11 @@ import { documentMissing } from '@outturn/domain/alerts/rules/documentMissing';
 import { laycanNear } from '@outturn/domain/alerts/rules/laycanNear';
 import { stageChanged } from '@outturn/domain/alerts/rules/stageChanged';
 import { vesselReplaced } from '@outturn/domain/alerts/rules/vesselReplaced';
-import { dischargeProgress, outturnOf } from '@outturn/domain/cargoes/quantities';
+import { cargoDetail, cargoSummary } from '@outturn/domain/cargoes/derived';
+import { outturnOf } from '@outturn/domain/cargoes/quantities';
 import {
   CARGO_HISTORY_FIELDS,
-  cargoDetail,
+  checkAboard,
   checkNomination,
   planCargoEdit,
 } from '@outturn/domain/cargoes/rules';
@@ -17,7 +18,7 @@ import { contracts } from './contracts.js';
 import { historyOf, keepHistory } from './history.js';
 import { withCompanyName } from './people.js';
 import { portName } from './ports.js';
-import { nulls, table, without } from './table.js';
+import { nulls, table, wholeList, without } from './table.js';
 
 export const cargoes = table('cargo', {
   defaults: {
@@ -31,13 +32,16 @@ export const cargoes = table('cargo', {
     deliveredWithinDays: (cargo, days, { now }) => cargo.deliveredAt >= shifted(now, -days * DAY),
     outturn: (cargo, verdict) => outturnOf(cargo)?.flagged === (verdict === 'flagged'),
   },
-  present: (cargo, call) => ({
-    ...withCompanyName(without(cargo, 'stageDates cancelReason linkedAt'), call),
-    vesselName: call.state.tables.vessel?.find(({ id }) => id === cargo.vesselId)?.name ?? null,
-    loadPortName: portName(call, cargo.loadPortId),
-    dischargePortName: portName(call, cargo.dischargePortId),
-    dischargeProgress: dischargeProgress(cargo),
-  }),
+  present(cargo, call) {
+    const vessel = call.state.tables.vessel?.find(({ id }) => id === cargo.vesselId);
+    return cargoSummary({
+      ...withCompanyName(without(cargo, 'stageDates cancelReason linkedAt'), call),
+      vesselName: vessel?.name ?? null,
+      loadPortName: portName(call, cargo.loadPortId),
+      dischargePortName: portName(call, cargo.dischargePortId),
+      voyage: vessel,
+    });
+  },
 });
 
 export const documents = table('document', {
@@ -68,7 +72,6 @@ export function getCargo(call, id = call.params.id) {
       contractReference: contracts.stored(call, cargo.contractId)?.reference ?? null,
     },
     documents.all(call, ({ cargoId }) => cargoId === id).reverse(),
-    call.state.tables.vessel?.find((vessel) => vessel.id === cargo.vesselId),
   );
 }
 
@@ -82,6 +85,23 @@ function afterSaving(call, id, before) {
   if (after.vesselId !== before?.vesselId) cargoes.stored(call, id).linkedAt[after.vesselId] = call.now;
   keepHistory(call, CARGO_HISTORY_FIELDS, { before, after });
   raise(call, [...laycanNear(after, call.now), ...documentAlerts(after, call.now)]);
+  return after;
+}
+
+function applyEdit(call, before, edit) {
+  const { now, state } = call;
+  const changes = changesIn(before, edit);
+  const contract = contracts.find(call, changes.contractId ?? before.contractId);
+  const hasLinks = ['movement', 'batch', 'invoice'].some((kind) =>
+    state.tables[kind]?.some(({ cargoId }) => cargoId === before.id),
+  );
+  cargoes.update(
+    call,
+    planCargoEdit(before, changes, { reason: edit.reason, contract, hasLinks, now }),
+    before.id,
+  );
+  const after = afterSaving(call, before.id, before);
+  raise(call, [...stageChanged(before, after), ...vesselReplaced(before, after, edit.reason)]);
   return after;
 }
 
@@ -101,18 +121,12 @@ export default {
     return afterSaving(call, id);
   },
   'GET /cargoes/:id': getCargo,
-  'PATCH /cargoes/:id'(call) {
-    const { body, now, state } = call;
-    const before = getCargo(call);
-    const changes = changesIn(before, body);
-    const contract = contracts.find(call, changes.contractId ?? before.contractId);
-    const hasLinks = ['movement', 'batch', 'invoice'].some((kind) =>
-      state.tables[kind]?.some(({ cargoId }) => cargoId === before.id),
-    );
-    cargoes.update(call, planCargoEdit(before, changes, { reason: body.reason, contract, hasLinks, now }));
-    const after = afterSaving(call, before.id, before);
-    raise(call, [...stageChanged(before, after), ...vesselReplaced(before, after, body.reason)]);
-    return after;
+  'PATCH /cargoes/:id': (call) => applyEdit(call, getCargo(call), call.body),
+  'POST /vessels/:id/replacement'(call) {
+    const { cargoIds, ...edit } = call.body;
+    const aboard = [...new Set(cargoIds)].map((id) => getCargo(call, id));
+    for (const cargo of aboard) checkAboard(cargo, call.params.id, 'cargoIds');
+    return wholeList(aboard.map((cargo) => applyEdit(call, cargo, edit)));
   },
   'GET /cargoes/:id/history': historyOf(cargoes),
 };

@@ -12,7 +12,7 @@ export const historyOf = (records) => history.pageOf(records, 'recordId');
 
 export function keepHistory(call, fields, { before, after, ...entry }) {
   const changes = differences(before ?? {}, after, fields);
-  if (changes.length === 0) return;
+  if (changes.length === 0 && !entry.action) return;
   const { user, now, body } = call;
   const action = before ? 'changed' : 'created';
   history.add(call, {

@@ -1,6 +1,6 @@
 import { deskOf } from '../access.js';
 import { tankNearlyFull } from './rules/tankNearlyFull.js';
-import { alertText } from './text.js';
+import { worded } from './text.js';
 
 export const ATTENTION_PER_KIND = 2;
 
@@ -23,13 +23,5 @@ export function needsAttention(
     deskOf(user) === 'finance'
       ? overdue.slice(0, 2 * ATTENTION_PER_KIND)
       : [...operational, overdue].flatMap((kind) => kind.slice(0, ATTENTION_PER_KIND));
-  return items.map(({ category, severity, rule, params, targetType, targetId }) => ({
-    category,
-    severity,
-    rule,
-    params,
-    targetType,
-    targetId,
-    ...alertText({ rule, params }, wording),
-  }));
+  return items.map((item) => worded(item, wording));
 }

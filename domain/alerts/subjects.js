@@ -1,3 +1,4 @@
+import { latestQty } from '../cargoes/quantities.js';
 import { toCompanyAndFinance, toCompanyAndOperations } from './audience.js';
 
 export const aboutCargo = (cargo, { params, ...alert }) =>
@@ -8,7 +9,7 @@ export const aboutCargo = (cargo, { params, ...alert }) =>
     params: {
       cargo: cargo.reference,
       grade: cargo.grade,
-      qty: { qty: cargo.receivedQty ?? cargo.loadedQty ?? cargo.nominatedQty, unit: cargo.unit },
+      qty: { qty: latestQty(cargo), unit: cargo.unit },
       ...params,
     },
   });

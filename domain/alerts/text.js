@@ -10,31 +10,21 @@ const AREAS = { cargo: 'cargoes', vessel: 'vessels', tank: 'tanks', batch: 'batc
 export const pathOf = ({ targetType, targetId }) =>
   targetId ? `/${AREAS[targetType]}/${targetId}` : '/alerts';
 
-/** An alert as the API gives it: worded, and without its addressing. */
-export function presentAlert(alert, wording) {
-  const {
-    id,
-    companyId,
-    category,
-    severity,
-    rule,
-    params,
-    targetType,
-    targetId,
-    createdAt,
-    read = false,
-  } = alert;
-  return {
-    id,
-    companyId,
-    category,
-    severity,
-    rule,
-    params,
-    targetType,
-    targetId,
-    createdAt,
-    read,
-    ...alertText(alert, wording),
-  };
-}
+/** What a rule raised, in words and without its addressing. */
+export const worded = ({ category, severity, rule, params, targetType, targetId }, wording) => ({
+  category,
+  severity,
+  rule,
+  params,
+  targetType,
+  targetId,
+  ...alertText({ rule, params }, wording),
+});
+
+export const presentAlert = ({ id, companyId, createdAt, read = false, ...alert }, wording) => ({
+  id,
+  companyId,
+  createdAt,
+  read,
+  ...worded(alert, wording),
+});

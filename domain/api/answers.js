@@ -186,6 +186,8 @@ export const cargoSummary = record({
     tankId: id,
     batchId: id,
     deliveredAt: instant,
+    eta: instant,
+    etaPortName: text,
   }),
 });
 export const cargo = cargoSummary.extend({
@@ -198,8 +200,6 @@ export const cargo = cargoSummary.extend({
   ...orNull({
     contractReference: text,
     cancelReason: text,
-    eta: instant,
-    etaPortName: text,
     outturn: record({ qty: total, ratio: number, flagged: yesNo }),
   }),
 });

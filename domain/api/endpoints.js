@@ -1,6 +1,6 @@
 import { alertQuery, newNotice, readMarks } from '../alerts/schemas.js';
 import { batchEdit, batchQuery, newBatch } from '../batches/schemas.js';
-import { cargoEdit, cargoQuery, newCargo } from '../cargoes/schemas.js';
+import { cargoEdit, cargoQuery, newCargo, vesselReplacement } from '../cargoes/schemas.js';
 import { contractEdit, contractQuery, newContract } from '../contracts/schemas.js';
 import { documentEdit, newDocument } from '../documents/schemas.js';
 import { listQuery, pageQuery } from '../fields.js';
@@ -75,6 +75,7 @@ export const ENDPOINTS = {
   'POST /vessels/:id/positions': add('writeOperations', a.position, fleet.newPosition),
   'GET /vessels/:id/milestones': list('readOperations', a.milestone),
   'POST /vessels/:id/milestones': add('writeOperations', a.milestone, fleet.newMilestone),
+  'POST /vessels/:id/replacement': act('writeOperations', a.page(a.cargo), vesselReplacement),
   'POST /positions': {
     ...one('feedPositions', a.feedReport, fleet.feedQuery),
     upload: ['application/json', 'text/csv'],
@@ -117,6 +118,7 @@ export const ENDPOINTS = {
   'POST /batches': add('writeOperations', a.batch, newBatch),
   'GET /batches/:id': one('readOperations', a.batch),
   'PATCH /batches/:id': act('writeOperations', a.batch, batchEdit),
+  'DELETE /batches/:id': act('writeOperations'),
   'GET /batches/:id/history': list('readOperations', a.historyEntry),
 
   'GET /invoices': list('readFinance', a.invoice, finance.invoiceQuery),

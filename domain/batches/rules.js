@@ -39,6 +39,9 @@ export function planBatchEdit(batch, changes, { reason, now }) {
   };
 }
 
+export const checkBatchRemovable = (batch) =>
+  refuseIfAny([batch.status !== 'scheduled' && problem('batchKept')]);
+
 export function planBatch({ status = 'scheduled', ...input }, cargo, now) {
   const batch = {
     crudeIntake: 0,

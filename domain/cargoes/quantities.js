@@ -4,6 +4,9 @@ import { problem } from '../refusal.js';
 /** How far a measured quantity may stray from the loaded one. */
 export const TOLERANCE = 0.005;
 
+/** The best figure there is so far. */
+export const latestQty = (cargo) => cargo.receivedQty ?? cargo.loadedQty ?? cargo.nominatedQty;
+
 export function dischargeProgress({ loadedQty, dischargedQty }) {
   if (!loadedQty) return null;
   return dischargedQty >= loadedQty ? 1 : ratio(dischargedQty, loadedQty);

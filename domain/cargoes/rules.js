@@ -1,8 +1,8 @@
 import { isEmpty } from '../edits.js';
 import { problem, refuseIfAny } from '../refusal.js';
 import { futureInstant } from '../time.js';
-import { dischargeProblem, dischargeProgress, outturnOf } from './quantities.js';
-import { isOpen, nextStages, stageBlockers } from './stages.js';
+import { dischargeProblem } from './quantities.js';
+import { isOpen, stageBlockers } from './stages.js';
 
 const QUANTITIES = ['nominatedQty', 'loadedQty', 'dischargedQty', 'receivedQty'];
 
@@ -53,6 +53,9 @@ function closedCargoProblem(cargo, changes, reason) {
 
 export const checkOpen = (cargo) => refuseIfAny([!isOpen(cargo) && problem('cargoClosed')]);
 
+export const checkAboard = (cargo, vesselId, field) =>
+  refuseIfAny([cargo?.vesselId !== vesselId && problem('cargoNotAboard', field)]);
+
 const replacesVessel = (cargo, changes) => Boolean(cargo.vesselId && changes.vesselId);
 
 /**
@@ -89,22 +92,3 @@ export function planCargoEdit(cargo, changes, { reason, contract, hasLinks, now 
     ...(target === 'cancelled' && { cancelReason: reason }),
   };
 }
-
-/** A vessel's ETA counts as the cargo's only while it is bound for one of the ports that the cargo has yet to reach. */
-function arrivalOf(cargo, vessel) {
-  const ahead = {
-    ...(!cargo.stageDates.in_transit && { [cargo.loadPortId]: cargo.loadPortName }),
-    ...(!cargo.stageDates.at_terminal && { [cargo.dischargePortId]: cargo.dischargePortName }),
-  };
-  const etaPortName = isOpen(cargo) && vessel?.eta && ahead[vessel.destPortId];
-  return etaPortName ? { eta: vessel.eta, etaPortName } : { eta: null, etaPortName: null };
-}
-
-export const cargoDetail = (cargo, documents, vessel) => ({
-  ...cargo,
-  ...arrivalOf(cargo, vessel),
-  documents,
-  dischargeProgress: dischargeProgress(cargo),
-  outturn: outturnOf(cargo),
-  nextStages: nextStages(cargo),
-});

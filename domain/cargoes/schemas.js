@@ -1,6 +1,17 @@
 import * as z from 'zod';
 import { newDocument } from '../documents/schemas.js';
-import { anyOf, date, editOf, id, instant, line, listQuery, quantity, quantityOrZero } from '../fields.js';
+import {
+  anyOf,
+  date,
+  editOf,
+  id,
+  instant,
+  line,
+  listQuery,
+  quantity,
+  quantityOrZero,
+  reason,
+} from '../fields.js';
 import { PRODUCTS, STAGES, UNITS } from '../vocabulary.js';
 
 const nomination = {
@@ -30,6 +41,12 @@ export const cargoEdit = editOf({
   dischargedQty: quantityOrZero,
   receivedQty: quantity,
   deliveredAt: instant,
+});
+
+export const vesselReplacement = z.strictObject({
+  vesselId: id,
+  cargoIds: z.array(id).min(1).max(50),
+  reason,
 });
 
 export const cargoQuery = listQuery({

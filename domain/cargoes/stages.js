@@ -9,6 +9,11 @@ export const OPEN_STAGES = FLOW.filter((stage) => stage !== 'delivered');
 export const BEFORE_LOADING = ['nominated', 'vessel_assigned'];
 export const UNDER_WAY = OPEN_STAGES.filter((stage) => !BEFORE_LOADING.includes(stage));
 
+export const stagesBefore = (stage) => FLOW.slice(0, FLOW.indexOf(stage));
+
+/** The stages in which a cargo is on its vessel, or waiting for it. */
+export const SEABORNE = stagesBefore('at_terminal');
+
 export const isOpen = (cargo) => OPEN_STAGES.includes(cargo.stage);
 export const isOptionalStage = (stage) => OPTIONAL.includes(stage);
 

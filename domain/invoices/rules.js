@@ -32,7 +32,8 @@ function decimalsProblem(amount, currency, field) {
   );
 }
 
-function contentProblems(invoice, cargo) {
+/** What is wrong with an invoice in itself, in the `state` that it is to have. */
+export function invoiceProblems(invoice) {
   const total = totalOf(invoice.lines);
   return [
     ...invoice.lines.map(({ amount }, index) =>
@@ -40,15 +41,19 @@ function contentProblems(invoice, cargo) {
     ),
     !exceeds(total, 0) && problem('totalNotPositive', 'lines'),
     digitsOf(total) > MAX_DIGITS && problem('tooManyDigits', 'lines', { most: MAX_DIGITS }),
-    invoice.cargoId &&
-      cargo?.companyId !== invoice.companyId &&
-      problem(cargo ? 'otherCompany' : 'unknownRecord', 'cargoId'),
     invoice.state === 'issued' &&
       invoice.kind === 'payable' &&
       !invoice.number &&
       problem('payableNumber', 'number'),
   ];
 }
+
+const contentProblems = (invoice, cargo) => [
+  ...invoiceProblems(invoice),
+  invoice.cargoId &&
+    cargo?.companyId !== invoice.companyId &&
+    problem(cargo ? 'otherCompany' : 'unknownRecord', 'cargoId'),
+];
 
 /** What to store for a new invoice. `cargo` is the one it names, if any. */
 export function planInvoice({ status: state = 'draft', ...input }, { cargo, now }) {

@@ -243,6 +243,8 @@ export default {
     feedNotArray: 'Send a JSON array of positions',
     feedDateOrder:
       'The date “%{value}” on line %{line} can be read both ways. Say whether the day or the month comes first (dateOrder: dmy or mdy)',
+    batchKept: 'Only a batch that has not started can be deleted',
+    sameVessel: 'The cargo is already on this vessel',
   },
   skipped: {
     unreadableRow: 'The row cannot be read',

@@ -243,6 +243,8 @@ export default {
     feedNotArray: 'Envíe una lista JSON de posiciones',
     feedDateOrder:
       'La fecha «%{value}» de la línea %{line} admite dos lecturas. Indique si va primero el día o el mes (dateOrder: dmy o mdy)',
+    batchKept: 'Solo se puede eliminar un lote que no ha comenzado',
+    sameVessel: 'La carga ya está en este buque',
   },
   skipped: {
     unreadableRow: 'No se puede leer la fila',

@@ -248,6 +248,8 @@ export default {
     feedNotArray: 'Envoyez un tableau JSON de positions',
     feedDateOrder:
       'La date « %{value} » à la ligne %{line} se lit de deux façons. Précisez si le jour ou le mois vient en premier (dateOrder : dmy ou mdy)',
+    batchKept: 'Seul un lot qui n’a pas démarré peut être supprimé',
+    sameVessel: 'La cargaison est déjà sur ce navire',
   },
   skipped: {
     unreadableRow: 'La ligne est illisible',

@@ -1,3 +1,4 @@
+import { checkAboard } from '../cargoes/rules.js';
 import { problem, refuseIfAny } from '../refusal.js';
 import { futureInstant, HOUR, millisecondsBetween } from '../time.js';
 
@@ -38,10 +39,8 @@ export function planEta({ eta: previous, announcedEta, announcedAt }, changes, {
 }
 
 export function planMilestone(vessel, input, { cargo, now }) {
-  refuseIfAny([
-    input.cargoId && cargo?.vesselId !== vessel.id && problem('cargoNotAboard', 'cargoId'),
-    futureInstant('at', input.at, now),
-  ]);
+  if (input.cargoId) checkAboard(cargo, vessel.id, 'cargoId');
+  refuseIfAny([futureInstant('at', input.at, now)]);
   return {
     vesselId: vessel.id,
     kind: input.kind,

@@ -16,6 +16,7 @@ export function createAccount(runtime, user) {
   const queryClient = createQueryClient();
   const refresher = createRefresher(queryClient, session);
   const live = createLive(runtime, refresher.afterEvents);
+  let isOpen = false;
 
   return {
     scope,
@@ -24,15 +25,17 @@ export function createAccount(runtime, user) {
     live,
     send: (request) => session.send(request, scope),
     filters: createStore(() => ({})),
-    snapshot: snapshotOptions(session, scope),
+    snapshot: snapshotOptions(scope, () => isOpen && session.isCurrent(scope)),
 
     open() {
+      isOpen = true;
       platform.keepForOffline?.();
       const stopLive = live.start();
       const stopWatching = connection.store.subscribe(
         ({ isOnline }) => isOnline && refresher.afterEvents([{ kind: 'resync' }]),
       );
       return () => {
+        isOpen = false;
         stopLive();
         stopWatching();
       };

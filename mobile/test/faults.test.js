@@ -7,12 +7,6 @@ import { open, sees, seesNo, signIn, startApp, tap, type, w } from './app';
 const snapshot = () => AsyncStorage.getItem('outturn.snapshot');
 const snapshotHolds = (text) => waitFor(async () => expect(await snapshot()).toContain(text));
 
-// The app of the test before may still have a throttled write of its snapshot under way.
-beforeEach(async () => {
-  await new Promise((resolve) => setTimeout(resolve, 700));
-  await AsyncStorage.clear();
-});
-
 it('pays once when the reply is lost and the form is saved again', async () => {
   const { id } = await w.make.invoice();
   await open('finance', `/invoices/${id}`);

@@ -42,6 +42,7 @@ export async function makeSamples(w) {
     vessels: { name: 'Tern', imo: '9000001', type: 'MR', routePlan: [[1, 2]] },
     positions: { lat: 1, lon: 2, reportedAt: at },
     milestones: { kind: 'departed', at },
+    replacement: { vesselId: vessel.id, cargoIds: [cargo.id], reason: 'Engine trouble' },
     contracts: { ...owned, reference: 'K', qty: 5, startDate: '2024-01-01', endDate: '2024-02-01' },
     cargoes: w.make.nomination(),
     documents: { type: 'other', title: 'Protest' },

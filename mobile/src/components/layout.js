@@ -30,10 +30,10 @@ export const Row = ({ gap = 12, grow, wrap, spread, align, style, ...props }) =>
 );
 
 /** Equal cells, so many to a row. */
-export function Grid({ columns, gap = 12, children }) {
+export function Grid({ columns, gap = 12, rowGap = gap, style, children }) {
   const cells = Children.toArray(children);
   return (
-    <Column gap={gap}>
+    <Column gap={rowGap} style={style}>
       {Array.from({ length: Math.ceil(cells.length / columns) }, (_, row) => (
         <Row key={row} gap={gap} align="stretch">
           {Array.from({ length: columns }, (_cell, column) => (

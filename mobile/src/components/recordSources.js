@@ -46,12 +46,11 @@ export const recordSources = {
   tank: {
     service: tanks,
     form: 'TankForm',
-    describe: ({ name, terminalName, companyName, balance, available, unit }, { t, format }) => ({
+    describe: ({ name, terminalName, companyName, balance, available, unit }, { t }) => ({
       label: dotted(name, terminalName),
       detail: dotted(
         companyName ?? t('tank.shared'),
-        format.quantity(balance, unit),
-        t('tank.spaceLeft', { space: { qty: available, unit } }),
+        t('tank.stockAndSpace', { balance: { qty: balance, unit }, space: { qty: available, unit } }),
       ),
     }),
   },

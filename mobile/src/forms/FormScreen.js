@@ -37,9 +37,10 @@ function useLeaveGuard(isGuarded) {
 }
 
 /**
- * The one form screen. `request(body, values)` describes its write, and `ask(values)` may give a question to
- * put first. `submits` are its buttons, each with the `fields` it adds. Once saved it closes, or `opens` the
- * new record's screen. `children` may be a function of the present values and `{ set }`.
+ * The one form screen. `request(body, values)` describes its write. First, `check(values)` may give problems
+ * that stop it, and then `ask(values)` a question to put. `submits` are its buttons, each with the `fields` it
+ * adds. Once saved it closes, or `opens` the new record's screen. `children` may be a function of the present
+ * values and `{ set }`.
  */
 export function FormScreen({ title, subtitle, submits, opens, done, onSaved, children, ...saving }) {
   const { t } = useWording();

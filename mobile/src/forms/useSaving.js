@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { differences } from '@outturn/domain/edits';
+import { describeRefusal } from '@outturn/domain/refusal';
 import { problemOf } from '@outturn/domain/validation';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { get, useForm } from 'react-hook-form';
@@ -16,8 +17,9 @@ const changedFrom = (start, values) =>
  * A form's state and its saving. With a `record` it is an edit: only changed fields are sent, with the version
  * that it started from. If that is stale, the form moves on to the newer record and keeps what was typed.
  */
-export function useSaving({ schema, values, record, request, ask, shownFields }) {
-  const { t, problemText, errorText } = useWording();
+export function useSaving({ schema, values, record, request, check, ask, shownFields }) {
+  const wording = useWording();
+  const { t, problemText, errorText } = wording;
   const write = useWrite();
   const confirm = useConfirm();
   const [key] = useState(randomKey);
@@ -58,6 +60,8 @@ export function useSaving({ schema, values, record, request, ask, shownFields })
   const submit = (extra) =>
     form.handleSubmit(
       async (valid) => {
+        const problems = check?.({ ...valid, ...extra }).filter(Boolean) ?? [];
+        if (problems.length > 0) return showRefusal(describeRefusal({ problems }, wording));
         const question = ask?.({ ...valid, ...extra });
         if (question && !(await confirm(question))) return;
         const body = record ? { ...changedFrom(start.values, valid), version: start.record.version } : valid;

@@ -1,6 +1,11 @@
 import { may } from '@outturn/domain/access';
 import { alertText } from '@outturn/domain/alerts/text';
-import { NavigationContainer, StackActions, useNavigationContainerRef } from '@react-navigation/native';
+import {
+  getStateFromPath,
+  NavigationContainer,
+  StackActions,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,8 +19,9 @@ import { usePushes } from '../push/PushService';
 import { useRuntime } from '../runtime';
 import { alertLook, useOpenAlert } from '../screens/alerts/AlertRow';
 import { colour, fill } from '../theme';
+import { ADDRESSES, areaOf, stackFor } from './addresses';
 import { AREAS } from './areas';
-import { ADDRESSES, areaOf, RootStack } from './navigators';
+import { RootStack } from './navigators';
 import { SCREENS } from './screens';
 import { Sidebar } from './Sidebar';
 
@@ -38,6 +44,7 @@ export function Navigation() {
     return {
       prefixes: ['outturn://', platform.apiUrl],
       config: ADDRESSES,
+      getStateFromPath: (path) => (navigator.isReady() ? getStateFromPath(path, ADDRESSES) : stackFor(path)),
       ...(link && { getInitialURL: () => link }),
     };
   });

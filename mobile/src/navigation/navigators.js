@@ -8,25 +8,12 @@ import { Message } from '../components/Message';
 import { useWording } from '../i18n/wording';
 import { AreaHeader } from '../shells/headers';
 import { colour, fill } from '../theme';
-import { AREAS } from './areas';
-import { SCREENS } from './screens';
+import { areaOf } from './addresses';
+import { SCREENS, STACKED, TABS } from './screens';
 import { TabBar } from './TabBar';
 
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
-
-const [TABS, STACKED] = [true, false].map((isTab) =>
-  Object.entries(SCREENS).filter(([, screen]) => Boolean(screen.isTab) === isTab),
-);
-const pathsOf = (screens) => Object.fromEntries(screens.map(([name, { path }]) => [name, path]));
-
-export const ADDRESSES = {
-  initialRouteName: 'Home',
-  screens: { Home: { screens: pathsOf(TABS) }, ...pathsOf(STACKED) },
-};
-
-export const areaOf = (screen) =>
-  Object.keys(AREAS).find((name) => AREAS[name].path === SCREENS[screen]?.path.split('/')[0]) ?? 'Dashboard';
 
 // A browser hides a covered screen, and a hidden FlashList mounts all its rows, so there it stays laid out.
 const STACK_OPTIONS = {

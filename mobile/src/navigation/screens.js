@@ -11,7 +11,8 @@ import { CargoForm } from '../screens/cargoes/CargoForm';
 import { CargoScreen } from '../screens/cargoes/CargoScreen';
 import { DeliveryForm } from '../screens/cargoes/DeliveryForm';
 import { DocumentForm } from '../screens/cargoes/DocumentForm';
-import { CancelForm, QuantitiesForm, ReplaceVesselForm, StageForm } from '../screens/cargoes/stepForms';
+import { ReplaceVesselForm } from '../screens/cargoes/ReplaceVesselForm';
+import { CancelForm, QuantitiesForm, StageForm } from '../screens/cargoes/stepForms';
 import { ContractForm } from '../screens/contracts/ContractForm';
 import { ContractScreen } from '../screens/contracts/ContractScreen';
 import { ContractsScreen } from '../screens/contracts/ContractsScreen';
@@ -115,3 +116,7 @@ export const SCREENS = {
   ProfileForm: form('settings/profile', ProfileForm, 'self'),
   PasskeyForm: form('settings/passkeys/:id', PasskeyForm, 'self'),
 };
+
+export const [TABS, STACKED] = [true, false].map((isTab) =>
+  Object.entries(SCREENS).filter(([, screen]) => Boolean(screen.isTab) === isTab),
+);

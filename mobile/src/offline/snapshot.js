@@ -35,7 +35,7 @@ export function boundedQueries(queries) {
     });
 }
 
-export const snapshotOptions = (session, scope) => ({
+export const snapshotOptions = (scope, isInUse) => ({
   buster: scope,
   maxAge: Infinity,
   dehydrateOptions: {
@@ -49,7 +49,7 @@ export const snapshotOptions = (session, scope) => ({
       getItem: (key) => AsyncStorage.getItem(key),
       removeItem: (key) => AsyncStorage.removeItem(key),
       // A write that was waiting its turn must not bring the snapshot back after a sign-out.
-      setItem: (key, value) => session.isCurrent(scope) && AsyncStorage.setItem(key, value),
+      setItem: (key, value) => isInUse() && AsyncStorage.setItem(key, value),
     },
     serialize: (snapshot) =>
       JSON.stringify({

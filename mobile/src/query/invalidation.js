@@ -9,7 +9,7 @@ const ALSO_TOUCHES = {
   port: ['fleet', 'cargo', 'vessel', 'dashboard'],
   contract: ['dashboard', 'cargo'],
   tank: ['dashboard'],
-  batch: ['dashboard'],
+  batch: ['dashboard', 'cargo'],
   invoice: ['dashboard'],
   alert: ['dashboard'],
 };

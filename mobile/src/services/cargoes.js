@@ -3,6 +3,7 @@ import { collection, pages, UPLOAD_TIMEOUT_MS, write } from './requests';
 export const cargoes = {
   ...collection('cargo', '/cargoes'),
   tanks: (id) => pages('tank', null, `/cargoes/${id}/tanks`),
+  replaceVessel: (vesselId, body) => write('cargo', null, 'POST', `/vessels/${vesselId}/replacement`, body),
 };
 
 export const documents = {

@@ -20,9 +20,7 @@ export function DetailScreen({ service, heading, Body, Actions }) {
   const isWide = useIsWide();
   const query = useRead(service.one(params.id));
   const record = query.data;
-  const { title, subtitle, isEditable } = record
-    ? heading(record)
-    : { title: query.error ? 'Outturn' : t('common.loading') };
+  const { title, subtitle, isEditable } = record ? heading(record) : { title: t(`record.${name}`) };
 
   return (
     <>

@@ -1,5 +1,5 @@
-import { dischargeProgress, TOLERANCE } from '@outturn/domain/cargoes/quantities';
-import { cargoDetail } from '@outturn/domain/cargoes/rules';
+import { cargoDetail, cargoSummary } from '@outturn/domain/cargoes/derived';
+import { TOLERANCE } from '@outturn/domain/cargoes/quantities';
 import { addDays, DAY, shifted } from '@outturn/domain/time';
 import sql from 'sql-template-tag';
 import { collection } from '../db/collection.js';
@@ -15,7 +15,10 @@ const SUMMARY = sql`
   (select name from companies where id = c.company_id) as "companyName",
   (select name from vessels where id = c.vessel_id) as "vesselName",
   (select name from ports where id = c.load_port_id) as "loadPortName",
-  (select name from ports where id = c.discharge_port_id) as "dischargePortName"`;
+  (select name from ports where id = c.discharge_port_id) as "dischargePortName",
+  case when c.stage not in ('delivered', 'cancelled') then
+    (select json_build_object('eta', eta, 'destPortId', dest_port_id) from vessel_states where id = c.vessel_id)
+  end as voyage`;
 
 export const cargoes = collection({
   table: 'cargoes',
@@ -34,7 +37,7 @@ export const cargoes = collection({
     outturn: (verdict) =>
       sql`(abs(c.received_qty - c.loaded_qty) > c.loaded_qty * ${TOLERANCE}) = ${verdict === 'flagged'}`,
   },
-  present: (cargo) => Object.assign(cargo, { dischargeProgress: dischargeProgress(cargo) }),
+  present: cargoSummary,
 });
 
 /** Cargoes with their stage dates, and their laycan as instants at the load port. */
@@ -46,21 +49,18 @@ export const datedCargoes = collection({
     (select reference from contracts where id = c.contract_id) as "contractReference",
     (select time_zone from ports where id = c.load_port_id) as "loadPortZone"`,
   present: (cargo) =>
-    Object.assign(cargo, {
+    Object.assign(cargoSummary(cargo), {
       laycanOpensAt: startOfDay(cargo.laycanStart, cargo.loadPortZone),
       laycanClosesAt: startOfDay(addDays(cargo.laycanEnd, 1), cargo.loadPortZone),
     }),
 });
 
 export async function getCargo(call, id = call.params.id) {
-  const [cargo, checklist, vessel] = await Promise.all([
+  const [cargo, checklist] = await Promise.all([
     datedCargoes.get(call, id),
     documents.all(call, sql`d.cargo_id = ${id} order by d.seq`),
-    call.db.row(
-      sql`select ${columns('s', 'eta destPortId')} from vessel_states s where id = (select vessel_id from cargoes where id = ${id})`,
-    ),
   ]);
-  return cargoDetail(cargo, checklist, vessel);
+  return cargoDetail(cargo, checklist);
 }
 
 export function getLockedCargo(call, id = call.params.id) {

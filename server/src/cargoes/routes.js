@@ -1,6 +1,6 @@
 import { historyOf } from '../history/history.js';
 import { cargoes, getCargo } from './queries.js';
-import { editCargo, nominateCargo } from './service.js';
+import { editCargo, nominateCargo, replaceVessel } from './service.js';
 
 export default {
   'GET /cargoes': cargoes.page,
@@ -8,4 +8,5 @@ export default {
   'GET /cargoes/:id': getCargo,
   'PATCH /cargoes/:id': editCargo,
   'GET /cargoes/:id/history': historyOf(cargoes),
+  'POST /vessels/:id/replacement': replaceVessel,
 };

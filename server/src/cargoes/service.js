@@ -1,12 +1,18 @@
 import { stageChanged } from '@outturn/domain/alerts/rules/stageChanged';
 import { vesselReplaced } from '@outturn/domain/alerts/rules/vesselReplaced';
 import { staffAnd } from '@outturn/domain/api/live';
-import { CARGO_HISTORY_FIELDS, checkNomination, planCargoEdit } from '@outturn/domain/cargoes/rules';
+import {
+  CARGO_HISTORY_FIELDS,
+  checkAboard,
+  checkNomination,
+  planCargoEdit,
+} from '@outturn/domain/cargoes/rules';
 import { changesIn, isEmpty } from '@outturn/domain/edits';
 import sql from 'sql-template-tag';
 import { raise } from '../alerts/raise.js';
 import { remindOfCargoes, reportSilence } from '../alerts/timed.js';
 import { contracts } from '../contracts/queries.js';
+import { wholeList } from '../db/paging.js';
 import { insert, update } from '../db/statements.js';
 import { historian } from '../history/history.js';
 import { cargoes, getCargo, getLockedCargo } from './queries.js';
@@ -33,10 +39,9 @@ export async function nominateCargo(call) {
   return afterSaving(call, id);
 }
 
-export async function editCargo(call) {
-  const { db, body, now } = call;
-  const before = await getLockedCargo(call);
-  const changes = changesIn(before, body);
+async function applyEdit(call, before, edit) {
+  const { db, now } = call;
+  const changes = changesIn(before, edit);
   if (isEmpty(changes)) return before;
 
   const [contract, { hasLinks }] = await Promise.all([
@@ -47,11 +52,25 @@ export async function editCargo(call) {
     update(
       'cargoes',
       before.id,
-      planCargoEdit(before, changes, { reason: body.reason, contract, hasLinks, now }),
+      planCargoEdit(before, changes, { reason: edit.reason, contract, hasLinks, now }),
     ),
   );
 
   const after = await afterSaving(call, before.id, before);
-  raise(call, [...stageChanged(before, after), ...vesselReplaced(before, after, body.reason)]);
+  raise(call, [...stageChanged(before, after), ...vesselReplaced(before, after, edit.reason)]);
   return after;
+}
+
+export const editCargo = async (call) => applyEdit(call, await getLockedCargo(call), call.body);
+
+/** Moves several of a vessel's cargoes to another: all of them, or none. */
+export async function replaceVessel(call) {
+  const { cargoIds, ...edit } = call.body;
+  const moved = [];
+  for (const id of new Set(cargoIds)) {
+    const cargo = await getLockedCargo(call, id);
+    checkAboard(cargo, call.params.id, 'cargoIds');
+    moved.push(await applyEdit(call, cargo, edit));
+  }
+  return wholeList(moved);
 }

@@ -89,7 +89,7 @@ export function AdminScreen({ navigation }) {
       columns: [
         { title: t('field.name'), width: 2, cell: (user) => <Person user={user} /> },
         {
-          title: t('admin.company'),
+          title: t('record.Company'),
           width: 1.5,
           cell: (user) => <Text tone="secondary">{user.companyName ?? NOTHING}</Text>,
         },

@@ -31,7 +31,7 @@ function Body({ record: company }) {
   return (
     <TwoColumns
       main={
-        <Card label={t('admin.company')} aside={<ActiveBadge active={company.active} />}>
+        <Card label={t('record.Company')} aside={<ActiveBadge active={company.active} />}>
           <Pair kind="title" title={company.name} detail={countryName(company.country, locale)} />
         </Card>
       }

@@ -36,7 +36,7 @@ export const UserForm = aboutRecord(users.one, function User({ record: user, par
             options={optionsOf('role', ROLES)}
             hint={role ? t(`roleHint.${role}`) : t('admin.needsRole')}
           />
-          {isCustomer({ role }) && <CustomerField label={t('admin.company')} form="CompanyForm" />}
+          {isCustomer({ role }) && <CustomerField label={t('record.Company')} form="CompanyForm" />}
         </>
       )}
     </FormScreen>

@@ -33,7 +33,7 @@ function Body({ record: user }) {
                 <LinkRow
                   icon="business-outline"
                   title={user.companyName}
-                  detail={t('admin.company')}
+                  detail={t('record.Company')}
                   onPress={() => navigation.push('Company', { id: user.companyId })}
                 />
               )}

@@ -1,3 +1,4 @@
+import { latestQty } from '@outturn/domain/cargoes/quantities';
 import { CARD_FILTERS, PERFORMANCE_DAYS } from '@outturn/domain/dashboard';
 import { PRODUCTS, STAGES } from '@outturn/domain/vocabulary';
 import { useMay } from '../../account';
@@ -10,14 +11,7 @@ import { cargoes } from '../../services/cargoes';
 import { presetsOf } from '../../shells/FilterBar';
 import { ListScreen } from '../../shells/ListScreen';
 import { SummaryHead } from '../../shells/SummaryHead';
-import { cargoTitle, latestQty, Route, StageTrack } from './cargoParts';
-
-/** The date that matters at the cargo's stage. */
-function keyDate(cargo, t, format) {
-  if (cargo.deliveredAt) return `${t('stage.delivered')} ${format.shortInstant(cargo.deliveredAt)}`;
-
-  return `${t('cargo.laycan')} ${format.day(cargo.laycanStart)} – ${format.day(cargo.laycanEnd)}`;
-}
+import { cargoTitle, keyDate, Route, StageTrack } from './cargoParts';
 
 function Summary({ item: cargo }) {
   const { t, format } = useWording();
@@ -35,7 +29,7 @@ function Summary({ item: cargo }) {
       <Row spread>
         <Text kind="small">{cargo.vesselName ?? t('cargo.noVessel')}</Text>
         <Text kind="small" align="right">
-          {keyDate(cargo, t, format)}
+          {keyDate(cargo, { t, format })}
         </Text>
       </Row>
     </>
@@ -87,7 +81,7 @@ export function CargoesScreen({ navigation }) {
             <Pair
               kind="body"
               title={cargo.vesselName ?? t('cargo.noVessel')}
-              detail={keyDate(cargo, t, format)}
+              detail={keyDate(cargo, { t, format })}
             />
           ),
         },

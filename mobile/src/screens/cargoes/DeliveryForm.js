@@ -35,6 +35,7 @@ export const DeliveryForm = aboutRecord(cargoes.one, function Delivery({ record:
       title={t('stageAction.delivered')}
       schema={delivery}
       fields="loadedQty receivedQty deliveredAt"
+      check={(values) => stageBlockers({ ...cargo, ...values }, 'delivered')}
       ask={ask}
     >
       {(values) => (

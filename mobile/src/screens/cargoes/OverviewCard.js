@@ -1,3 +1,4 @@
+import { latestQty } from '@outturn/domain/cargoes/quantities';
 import { BEFORE_LOADING, isOpen } from '@outturn/domain/cargoes/stages';
 import { useNavigation } from '@react-navigation/native';
 import { useMay } from '../../account';
@@ -12,7 +13,7 @@ import { useRead } from '../../hooks/reads';
 import { useNow } from '../../hooks/useNow';
 import { useWording } from '../../i18n/wording';
 import { vessels } from '../../services/vessels';
-import { latestQty, StageTrack } from './cargoParts';
+import { etaLabel, StageTrack } from './cargoParts';
 
 function LaycanCountdown({ cargo: { laycanOpensAt, laycanClosesAt } }) {
   const { t } = useWording();
@@ -53,12 +54,7 @@ export function OverviewCard({ cargo }) {
         facts={[
           [t('cargo.from'), cargo.loadPortName],
           [t('cargo.to'), cargo.dischargePortName, 'accent'],
-          cargo.eta && [
-            cargo.etaPortName === cargo.dischargePortName
-              ? t('field.eta')
-              : t('cargo.etaAt', { port: cargo.etaPortName }),
-            format.shortInstant(cargo.eta),
-          ],
+          cargo.eta && [etaLabel(cargo, t), format.shortInstant(cargo.eta)],
           cargo.deliveredAt && [t('stage.delivered'), format.shortInstant(cargo.deliveredAt)],
         ]}
       />

@@ -1,3 +1,5 @@
+import { latestQty } from '@outturn/domain/cargoes/quantities';
+import { BEFORE_LOADING } from '@outturn/domain/cargoes/stages';
 import { STAGES } from '@outturn/domain/vocabulary';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
@@ -14,10 +16,21 @@ import { dotted } from '../../lib/dotted';
 import { cargoes } from '../../services/cargoes';
 import { colour, tones } from '../../theme';
 
-/** The best figure there is so far. */
-export const latestQty = (cargo) => cargo.receivedQty ?? cargo.loadedQty ?? cargo.nominatedQty;
-
 export const cargoTitle = (cargo) => dotted(cargo.reference, cargo.grade);
+
+/** An ETA is for the discharge port unless it says otherwise. */
+export const etaLabel = ({ etaPortName: port, dischargePortName }, t) =>
+  port === dischargePortName ? t('field.eta') : t('cargo.etaAt', { port });
+
+/** The date that matters at the cargo's stage. */
+export function keyDate(cargo, { t, format }) {
+  if (cargo.deliveredAt) return `${t('stage.delivered')} ${format.shortInstant(cargo.deliveredAt)}`;
+  if (cargo.eta && !BEFORE_LOADING.includes(cargo.stage))
+    return `${etaLabel(cargo, t)} ${format.shortInstant(cargo.eta)}`;
+  if (cargo.dischargedQty > 0)
+    return `${t('quantity.discharged')} ${format.percent(cargo.dischargeProgress)}`;
+  return `${t('cargo.laycan')} ${format.day(cargo.laycanStart)} – ${format.day(cargo.laycanEnd)}`;
+}
 
 export function StageTrack({ stage }) {
   const reached = stage === 'cancelled' ? -1 : STAGES.indexOf(stage);
@@ -57,7 +70,8 @@ export const Route = ({ cargo }) => (
 
 /** A few cargoes inside a card. */
 export function CargoRows({ items }) {
-  const { format } = useWording();
+  const wording = useWording();
+  const { format } = wording;
   const navigation = useNavigation();
   const isStaff = useMay('readEveryCompany');
   return (
@@ -73,9 +87,12 @@ export function CargoRows({ items }) {
             <Status of="stage" value={cargo.stage} />
           </Row>
           <Text kind="strong">{dotted(cargo.grade, format.quantity(latestQty(cargo), cargo.unit))}</Text>
-          <Text kind="small">
-            {dotted(`${cargo.loadPortName} – ${cargo.dischargePortName}`, isStaff && cargo.companyName)}
-          </Text>
+          <Row spread wrap style={{ rowGap: 2 }}>
+            <Text kind="small">
+              {dotted(`${cargo.loadPortName} – ${cargo.dischargePortName}`, isStaff && cargo.companyName)}
+            </Text>
+            <Text kind="small">{keyDate(cargo, wording)}</Text>
+          </Row>
         </Tap>
       ))}
     </Ruled>

@@ -67,16 +67,6 @@ export const CancelForm = aboutRecord(cargoes.one, function Cancel({ record: car
   );
 });
 
-export const ReplaceVesselForm = aboutRecord(cargoes.one, function ReplaceVessel({ record: cargo }) {
-  const { t } = useWording();
-  return (
-    <CargoStep cargo={cargo} title={t('cargo.replaceVessel')} fields="vesselId reason">
-      <RecordField name="vesselId" of="vessel" />
-      <ReasonField />
-    </CargoStep>
-  );
-});
-
 export const QuantitiesForm = aboutRecord(cargoes.one, function Quantities({ record: cargo }) {
   const { t, format } = useWording();
   const { unit, receivedQty } = cargo;

@@ -24,7 +24,6 @@ function Overview({ dashboard }) {
   const { t } = useWording();
   const isWide = useIsWide();
   const { outstanding, underWay, alerts } = dashboard;
-  const attention = <NeedsAttention items={dashboard.attention} />;
   const stages = (
     <Preview label={t('dashboard.byStage')} area="Cargoes">
       <StageSplit counts={dashboard.cargoesByStage} />
@@ -34,14 +33,14 @@ function Overview({ dashboard }) {
   return (
     <>
       <FirstSteps counts={dashboard.cargoesByStage} />
-      {!isWide && attention}
+      <NeedsAttention items={dashboard.attention} />
       <FigureCards dashboard={dashboard} />
       {outstanding && <BalanceCards outstanding={outstanding} />}
       {!isWide && <Shortcuts />}
       <TwoColumns
         main={
           <>
-            {isWide ? attention : stages}
+            {!isWide && stages}
             <Preview
               label={t('dashboard.underWay')}
               area="Cargoes"

@@ -10,11 +10,13 @@ import { useOpenArea } from '../../navigation/useAreas';
 import { STATUS_TONES } from '../../statusTones';
 import { colour, TARGET, tones } from '../../theme';
 
-/** Of two stages that share a status colour, the earlier is paler. */
-const colourOf = (stage) => {
-  const tone = STATUS_TONES.stage[stage];
-  return tones[tone].solid + (STATUS_TONES.stage[STAGES[STAGES.indexOf(stage) + 1]] === tone ? '99' : '');
+// These share their status colour with a neighbour.
+const SHADES = {
+  vessel_assigned: `${tones.amber.solid}59`,
+  offshore_storage: `${tones.blue.solid}59`,
+  refining: colour.ink,
 };
+const colourOf = (stage) => SHADES[stage] ?? tones[STATUS_TONES.stage[stage]].solid;
 
 /** The bar leaves out closed cargoes, which in time would squeeze the open ones to nothing. */
 export function StageSplit({ counts }) {

@@ -9,6 +9,7 @@ import { Grid, Row, Ruled } from '../../components/layout';
 import { LinkRow } from '../../components/LinkRow';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
+import { useIsWide } from '../../hooks/useIsWide';
 import { useWording } from '../../i18n/wording';
 import { useAreas, useOpenArea } from '../../navigation/useAreas';
 import { outlined } from '../../theme';
@@ -17,23 +18,23 @@ import { alertLook, useOpenAlert } from '../alerts/AlertRow';
 export function NeedsAttention({ items }) {
   const wording = useWording();
   const open = useOpenAlert(useNavigation().navigate);
+  const isWide = useIsWide();
   if (items.length === 0) return null;
+  const rows = items.map((item, index) => {
+    const { title, body } = alertText(item, wording);
+    return (
+      <LinkRow key={index} {...alertLook(item)} title={title} detail={body} onPress={() => open(item)} />
+    );
+  });
   return (
     <Card label={wording.t('dashboard.attention')}>
-      <Ruled>
-        {items.map((item, index) => {
-          const { title, body } = alertText(item, wording);
-          return (
-            <LinkRow
-              key={index}
-              {...alertLook(item)}
-              title={title}
-              detail={body}
-              onPress={() => open(item)}
-            />
-          );
-        })}
-      </Ruled>
+      {isWide ? (
+        <Grid columns={2} gap={32} rowGap={0} style={{ marginVertical: -8 }}>
+          {rows}
+        </Grid>
+      ) : (
+        <Ruled>{rows}</Ruled>
+      )}
     </Card>
   );
 }

@@ -75,7 +75,7 @@ export function FinanceScreen({ navigation }) {
       Summary={Summary}
       columns={[
         {
-          title: t('invoice.one'),
+          title: t('record.Invoice'),
           width: 1.6,
           cell: (invoice) => <Pair title={referenceOf(invoice, t)} detail={isStaff && invoice.companyName} />,
         },

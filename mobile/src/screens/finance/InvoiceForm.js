@@ -1,4 +1,4 @@
-import { totalOf } from '@outturn/domain/invoices/rules';
+import { invoiceProblems, totalOf } from '@outturn/domain/invoices/rules';
 import { newInvoice } from '@outturn/domain/invoices/schemas';
 import { CURRENCIES } from '@outturn/domain/numbers/currencies';
 import { INVOICE_KINDS } from '@outturn/domain/vocabulary';
@@ -61,6 +61,7 @@ function Invoice({ invoice, cargo, kind: startingKind = 'receivable' }) {
             ]
           : undefined
       }
+      check={(values) => invoiceProblems({ ...values, state: values.status })}
       ask={(values) => values.status === 'issued' && issueQuestion(values, t)}
       opens={!invoice && 'Invoice'}
     >

@@ -164,7 +164,7 @@ export function InvoiceScreen() {
     <DetailScreen
       service={invoices}
       heading={(invoice) => ({
-        title: invoice.number ?? t('invoice.one'),
+        title: invoice.number ?? t('record.Invoice'),
         subtitle: invoice.companyName,
         isEditable: mayWrite && invoice.status !== 'void',
       })}

@@ -26,7 +26,11 @@ export function InvoiceSheet({ invoice }) {
   ];
 
   return (
-    <Card label={t('invoice.one')} aside={<Status of="invoiceStatus" value={status} />} style={{ gap: 16 }}>
+    <Card
+      label={t('record.Invoice')}
+      aside={<Status of="invoiceStatus" value={status} />}
+      style={{ gap: 16 }}
+    >
       <Text kind="figure">{invoice.number ?? t('invoice.unnumbered')}</Text>
       {invoice.daysOverdue > 0 && <Notice tone="red" text={lateness(invoice, t)} />}
       {status === 'draft' && <Notice text={t('invoice.draftHint')} />}

@@ -21,7 +21,7 @@ export function Legend() {
       label: t(`vesselStatus.${status}`),
       symbol: <VesselSymbol heading={45} tone={STATUS_TONES.vesselStatus[status]} size={18} />,
     })),
-    { label: t('port.one'), symbol: <PortSymbol /> },
+    { label: t('record.Port'), symbol: <PortSymbol /> },
     { label: t('map.track'), symbol: <Stroke stroke={colour.ink} /> },
     { label: t('map.plannedRoute'), symbol: <Stroke stroke={colour.accent} strokeDasharray="4 3" /> },
   ];

@@ -43,7 +43,7 @@ export function MapScreen() {
       label: name,
       detail: t(`vesselStatus.${status}`),
     })),
-    ...ports.map(({ id, name }) => ({ value: id, kind: 'port', label: name, detail: t('port.one') })),
+    ...ports.map(({ id, name }) => ({ value: id, kind: 'port', label: name, detail: t('record.Port') })),
   ];
 
   function onPressMark({ kind, id, members }) {

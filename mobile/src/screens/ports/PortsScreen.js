@@ -40,7 +40,7 @@ export function PortsScreen({ navigation }) {
       Summary={Summary}
       columns={[
         {
-          title: t('port.one'),
+          title: t('record.Port'),
           width: 2,
           cell: ({ name, country }) => <Pair title={name} detail={countryName(country, locale)} />,
         },

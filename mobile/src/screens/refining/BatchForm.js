@@ -1,5 +1,6 @@
 import { hasUnusualYield, withBatchFigures } from '@outturn/domain/batches/rules';
 import { batchEdit, newBatch } from '@outturn/domain/batches/schemas';
+import { latestQty } from '@outturn/domain/cargoes/quantities';
 import { useState } from 'react';
 import { Card } from '../../components/Card';
 import { Facts } from '../../components/facts';
@@ -14,7 +15,6 @@ import { dotted } from '../../lib/dotted';
 import { pick } from '../../lib/pick';
 import { batches } from '../../services/batches';
 import { cargoes } from '../../services/cargoes';
-import { latestQty } from '../cargoes/cargoParts';
 
 const figuresOf = ({ plannedIntake, crudeIntake, outputs }) =>
   withBatchFigures({

@@ -5,6 +5,7 @@ import { Status } from '../../components/Badge';
 import { Bar, LegendRow, SplitBar } from '../../components/bars';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { DeleteButton } from '../../components/DeleteButton';
 import { Headline, ValueRow } from '../../components/facts';
 import { FormLink } from '../../components/FormLink';
 import { Ruled } from '../../components/layout';
@@ -90,13 +91,28 @@ function OutputsCard({ batch }) {
   );
 }
 
-const Body = ({ record: batch }) => (
-  <TwoColumns
-    main={<IntakeCard batch={batch} />}
-    side={<OutputsCard batch={batch} />}
-    after={<HistoryCard service={batches} record={batch} />}
-  />
-);
+function Body({ record: batch }) {
+  const { t } = useWording();
+  const mayDelete = useMay('writeOperations') && batch.status === 'scheduled';
+  return (
+    <TwoColumns
+      main={<IntakeCard batch={batch} />}
+      side={<OutputsCard batch={batch} />}
+      after={
+        <>
+          <HistoryCard service={batches} record={batch} />
+          {mayDelete && (
+            <DeleteButton
+              label={t('batch.delete')}
+              name={batch.reference}
+              request={batches.remove(batch.id)}
+            />
+          )}
+        </>
+      }
+    />
+  );
+}
 
 function Actions({ record: { id, version, reference, status: current } }) {
   const { t, has } = useWording();

@@ -62,7 +62,7 @@ export function RefiningScreen({ navigation }) {
       Summary={Summary}
       columns={[
         {
-          title: t('batch.one'),
+          title: t('record.Batch'),
           width: 2,
           cell: (batch) => (
             <Pair

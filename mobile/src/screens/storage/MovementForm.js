@@ -1,3 +1,4 @@
+import { latestQty } from '@outturn/domain/cargoes/quantities';
 import { id } from '@outturn/domain/fields';
 import { minus, plus, sum } from '@outturn/domain/numbers/exact';
 import { fitProblem, mostThatFits, ownerOf, signedQty } from '@outturn/domain/tanks/movements';
@@ -16,7 +17,6 @@ import { useWording } from '../../i18n/wording';
 import { pick } from '../../lib/pick';
 import { cargoes } from '../../services/cargoes';
 import { tanks } from '../../services/tanks';
-import { latestQty } from '../cargoes/cargoParts';
 import { Level } from './tankParts';
 
 const schema = newMovement.extend({ tankId: id });
@@ -83,7 +83,7 @@ function Fields({ values: { tankId, cargoId, companyId, direction, qty }, set })
       <ChoiceField name="direction" options={optionsOf('direction', DIRECTIONS)} />
       <RecordField
         name="tankId"
-        label={t('tank.one')}
+        label={t('record.Tank')}
         of="tank"
         filters={cargo && { ...pick(cargo, 'product unit'), usableBy: cargo.companyId }}
         onPick={forgetOwner}

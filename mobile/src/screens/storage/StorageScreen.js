@@ -76,7 +76,7 @@ export function StorageScreen({ navigation }) {
       Summary={Summary}
       columns={[
         {
-          title: t('tank.one'),
+          title: t('record.Tank'),
           width: 1.5,
           cell: (tank) => (
             <Pair title={dotted(tank.name, t(`product.${tank.product}`))} detail={tank.companyName} />

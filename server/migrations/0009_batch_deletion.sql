@@ -1,0 +1,1 @@
+call allow('ops_staff', 'delete', 'batches', $$status = 'scheduled'$$);
