@@ -21,6 +21,13 @@ export const line = (most = 120) =>
     .overwrite((value) => value.replace(/\s+/g, ' '))
     .min(1);
 
+/** A line that may be left out, or left blank. */
+export const optionalLine = (most) =>
+  text(most)
+    .transform((value) => value || null)
+    .pipe(line(most).nullable())
+    .nullish();
+
 /** A code that people type in any letter case and spacing. */
 export const code = z
   .string()

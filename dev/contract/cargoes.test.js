@@ -107,6 +107,36 @@ describeContract('cargoes', (w) => {
     });
   });
 
+  it('takes a wrong file off a document, which stays required, and keeps its name out of the history', async () => {
+    const cargo = await w.make.cargoAt('at_terminal', {
+      documents: [{ type: 'bill_of_lading', required: true }],
+    });
+    const path = `/documents/${(await attach(cargo.documents[0])).id}/file`;
+    expect(await w.ops.delete(path)).toMatchObject({ required: true, fileUrl: null });
+    expect((await refusalOf(w.viewerA.get(path))).status).toBe(404);
+    expect((await refusalOf(edit(cargo, { stage: 'delivered', receivedQty: 5 }))).code).toBe(
+      'documentsMissing',
+    );
+    const history = await w.viewerA.items(`/cargoes/${cargo.id}/history`);
+    expect(history.slice(0, 2)).toMatchObject([{ action: 'fileRemoved' }, { action: 'fileAttached' }]);
+    expect(JSON.stringify(history)).not.toContain('bill.pdf');
+  });
+
+  it('lets a file that was added after closing be replaced or removed, and no earlier one', async () => {
+    const cargo = await w.make.cargoAt('at_terminal', { documents: [{ type: 'other' }] });
+    const earlier = await attach(cargo.documents[0]);
+    await edit(cargo, { stage: 'delivered', receivedQty: 500_000 });
+    w.clock.advance(1000);
+    const late = await attach(
+      await w.ops.post(`/cargoes/${cargo.id}/documents`, { type: 'other', title: ' ' }),
+    );
+    expect(await attach(late, 'The right one')).toMatchObject({ title: null, version: late.version + 1 });
+    await w.ops.delete(`/documents/${late.id}`);
+    expect((await refusalOf(w.viewerA.get(`/documents/${late.id}/file`))).status).toBe(404);
+    expect((await refusalOf(w.ops.delete(`/documents/${earlier.id}`))).code).toBe('cargoClosed');
+    expect((await refusalOf(edit(cargo, { receivedQty: null, reason: 'Typo' }))).code).toBe('required');
+  });
+
   it('takes a reason to cancel or to replace the vessel, and never clears the vessel', async () => {
     const cargo = await w.make.cargoAt('vessel_assigned');
     const { id: vesselId } = await w.make.vessel();

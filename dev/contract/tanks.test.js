@@ -141,6 +141,23 @@ describeContract('tanks', (w) => {
     expect(held.map(([{ heldQty }]) => heldQty)).toEqual([0, 30_000]);
   });
 
+  it('never brings back a cargo that has left the tank', async () => {
+    const tank = await w.make.tank();
+    const [x, y] = [await w.make.cargo(), await w.make.cargo()];
+    const held = async ({ id }) => (await w.viewerA.items(`/cargoes/${id}/tanks`))[0].heldQty;
+    await move(tank, 'in', 10_000, { cargoId: x.id });
+    await move(tank, 'in', 50_000, { cargoId: y.id });
+    await move(tank, 'out', 60_000);
+    await move(tank, 'in', 5000);
+    await move(tank, 'in', 40_000, { cargoId: x.id });
+    expect([await held(x), await held(y)]).toEqual([40_000, 0]);
+    await w.ops.post(`/movements/${(await move(tank, 'out', 45_000)).id}/correction`, {
+      qty: 7000,
+      reason: 'Typo',
+    });
+    expect(await held(x)).toBe(38_000);
+  });
+
   it('fixes a tank’s service by its first movement, and retires it only when empty', async () => {
     const tank = await w.make.tank({ balance: 500, terminalName: 'Pernis' });
     const edit = (fields) => w.ops.patch(`/tanks/${tank.id}`, fields);

@@ -8,6 +8,21 @@ describeContract('vessels', (w) => {
     w.ops.post(`/vessels/${vessel.id}/positions`, { lat, lon: 60, ...fields });
   const edit = (vessel, fields) => w.ops.patch(`/vessels/${vessel.id}`, { reason: 'Weather', ...fields });
   const read = (vessel, client = w.ops) => client.get(`/vessels/${vessel.id}`);
+  const toldOf = async (vessel, client) =>
+    (await client.items('/alerts'))
+      .filter(({ targetId }) => targetId === vessel.id)
+      .map(({ title }) => title.split(': ')[1]);
+
+  it('takes a first position with a new vessel, and feed rows by its id', async () => {
+    const vessel = await w.make.vessel({ lat: 0, lon: 56.4, speedKn: 12, positionAt: fromNow(-HOUR) });
+    expect(vessel).toMatchObject({ lat: 0, lon: 56.4, speedKn: 12, heading: null });
+    await w.ops.post('/positions', [{ vesselId: vessel.id, lat: 1, lon: 57, reportedAt: fromNow(0) }]);
+    expect((await w.ops.get(`/vessels/${vessel.id}/track`)).points).toEqual([
+      [0, 56.4],
+      [1, 57],
+    ]);
+    expect((await refusalOf(w.make.vessel({ lat: 3 }))).message).toBe('Longitude: This is required');
+  });
 
   it('takes codes in any case and spacing, and an IMO number with a wrong check digit', async () => {
     expect((await w.make.vessel({ imo: 'imo 938 2062' })).imo).toBe('9382062');
@@ -61,10 +76,7 @@ describeContract('vessels', (w) => {
   it('counts from the announced ETA after it was cleared, and tells a new follower only what it may know', async () => {
     const eta = fromNow(DAY);
     const vessel = await w.make.vessel({ eta });
-    const titles = async (client) =>
-      (await client.items('/alerts'))
-        .filter(({ targetId }) => targetId === vessel.id)
-        .map(({ title }) => title.split(': ')[1]);
+    const titles = (client) => toldOf(vessel, client);
     await edit(vessel, { eta: shifted(eta, 5 * HOUR) });
     await w.make.cargo({ vesselId: vessel.id });
     await edit(vessel, { eta: shifted(eta, 7 * HOUR) });
@@ -73,6 +85,42 @@ describeContract('vessels', (w) => {
     await w.ops.post(`/vessels/${vessel.id}/milestones`, { kind: 'departed', at: fromNow(-DAY) });
     expect(await titles(w.ops)).toEqual(['Departed', 'ETA 10 h later', 'ETA 7 h later']);
     expect(await titles(w.viewerA)).toEqual(['ETA 10 h later', 'ETA 2 h later']);
+  });
+
+  it.each([
+    [[4, 8], 'ETA 8 h later'],
+    [[6, 6.25], 'ETA 6 h 15 min later'],
+    [[null, 72], 'ETA 72 h later'],
+  ])('measures a slip by %j hours from the ETA that a new follower first saw', async (steps, title) => {
+    const eta = fromNow(DAY);
+    const vessel = await w.make.vessel({ eta });
+    await w.make.cargo({ vesselId: vessel.id });
+    for (const hours of steps) {
+      w.clock.advance(1000);
+      await edit(vessel, { eta: hours && shifted(eta, hours * HOUR) });
+    }
+    expect(await toldOf(vessel, w.viewerA)).toEqual([title]);
+  });
+
+  it('withdraws a milestone, and with it every trace of its note', async () => {
+    const vessel = await w.make.vessel();
+    await w.make.cargo({ vesselId: vessel.id });
+    const path = `/vessels/${vessel.id}/milestones`;
+    const { id } = await w.ops.post(path, { kind: 'all_fast', note: 'Birch parcel first' });
+    expect(await w.viewerA.items(path)).toHaveLength(1);
+    await w.ops.delete(`/milestones/${id}`);
+    expect(await w.viewerA.items(path)).toEqual([]);
+    expect(JSON.stringify(await w.viewerA.items('/alerts'))).not.toContain('Birch');
+  });
+
+  it('announces the next leg as such, and not as a delay', async () => {
+    const vessel = await w.make.vessel({ eta: fromNow(DAY), destPortId: w.from.id });
+    await w.make.cargo({ vesselId: vessel.id });
+    await edit(vessel, { eta: fromNow(20 * DAY), destPortId: w.to.id });
+    expect(await toldOf(vessel, w.viewerA)).toEqual(['now bound for Rotterdam']);
+    expect(await w.viewerA.items('/alerts?q=rotterdam+weather&severity=warning')).toMatchObject([
+      { targetId: vessel.id },
+    ]);
   });
 
   it('shows the ETA as a cargo’s only when bound for one of its ports', async () => {

@@ -13,6 +13,7 @@ export const alerts = table('alert', {
     (alert.targetType !== 'vessel' || followedSince(call, alert.targetId)),
   present: (alert, call) =>
     presentAlert({ ...alert, read: alert.readBy.includes(call.user.id) }, call.wording),
+  search: ['title', 'body'],
   filters: { unread: (alert, isUnread) => isUnread !== alert.read },
   audience: audienceOf,
 });

@@ -1,6 +1,12 @@
 import { staffAnd } from '@outturn/domain/api/live';
-import { checkOpen } from '@outturn/domain/cargoes/rules';
-import { DOCUMENT_HISTORY_FIELDS, documentLabel, mayOpen } from '@outturn/domain/documents/rules';
+import { checkOpen, checkWithdrawable } from '@outturn/domain/cargoes/rules';
+import {
+  attachingTo,
+  DOCUMENT_HISTORY_FIELDS,
+  documentLabel,
+  mayOpen,
+  NO_FILE,
+} from '@outturn/domain/documents/rules';
 import { changesIn } from '@outturn/domain/edits';
 import { found, refusal } from '@outturn/domain/refusal';
 import { raise } from './alerts.js';
@@ -24,9 +30,9 @@ function afterSaving(call, action, before, after = {}) {
   return after;
 }
 
-function getChangeable(call) {
+function getChangeable(call, check = checkWithdrawable) {
   const document = documents.get(call);
-  checkOpen(cargoes.get(call, document.cargoId));
+  check(getCargo(call, document.cargoId), document);
   return document;
 }
 
@@ -43,7 +49,7 @@ export default {
   },
   'GET /documents/:id': documents.get,
   'PATCH /documents/:id'(call) {
-    const before = getChangeable(call);
+    const before = getChangeable(call, checkOpen);
     return afterSaving(call, 'documentChanged', before, documents.update(call, changesIn(before, call.body)));
   },
   'DELETE /documents/:id'(call) {
@@ -60,7 +66,7 @@ export default {
     const fileType = file.name.endsWith('.pdf') ? 'application/pdf' : 'image/jpeg';
     return afterSaving(
       call,
-      'fileAttached',
+      attachingTo(before),
       before,
       documents.update(call, {
         fileName: file.name,
@@ -70,6 +76,10 @@ export default {
         content,
       }),
     );
+  },
+  'DELETE /documents/:id/file'(call) {
+    const before = getChangeable(call);
+    return afterSaving(call, 'fileRemoved', before, documents.update(call, { ...NO_FILE, content: null }));
   },
   'GET /documents/:id/file'(call) {
     if (!mayOpen(call.user, documents.get(call))) throw refusal(403, 'forbidden');

@@ -2,7 +2,7 @@ import { differences } from '@outturn/domain/edits';
 import { followedSince } from './following.js';
 import { ownCompany, table, without } from './table.js';
 
-const history = table('history', {
+export const history = table('history', {
   visible: (entry, call) => ownCompany(entry, call) || entry.at >= followedSince(call, entry.recordId),
   present: (entry) => without(entry, 'recordId companyId actorId'),
   audience: null,

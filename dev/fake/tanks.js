@@ -2,9 +2,9 @@ import { tankNearlyFull } from '@outturn/domain/alerts/rules/tankNearlyFull';
 import { staffAnd } from '@outturn/domain/api/live';
 import { changesIn } from '@outturn/domain/edits';
 import { greatest, least, negated, sum } from '@outturn/domain/numbers/exact';
+import { heldQty } from '@outturn/domain/tanks/lots';
 import {
   bookingTime,
-  heldQty,
   planCorrection,
   planMovement,
   signedQty,
@@ -206,21 +206,9 @@ export default {
       .map(({ id: tankId, name, terminalName }) => {
         const flows = inAndOut(movements.select(call, { tankId, cargoId }));
         const own = ledgerOf(call, tankId)
-          .filter((entry) => entry.companyId === companyId)
-          .reverse();
-        const arrivals = distinct(own, (entry) => entry.cargoId).filter(Boolean);
-        const later = arrivals.slice(arrivals.indexOf(cargoId) + 1);
-        return {
-          tankId,
-          name,
-          terminalName,
-          ...flows,
-          heldQty: heldQty(
-            flows,
-            net(own),
-            sum(later.map((id) => greatest(net(own.filter((entry) => entry.cargoId === id)), 0))),
-          ),
-        };
+          .filter((entry) => entry.companyId === companyId && stands(entry))
+          .map((entry) => ({ cargoId: entry.cargoId, net: signedQty(entry) }));
+        return { tankId, name, terminalName, ...flows, heldQty: heldQty(cargoId, own.reverse()) };
       });
     return wholeList(holdings.filter(({ inQty, outQty }) => inQty || outQty));
   },

@@ -11,13 +11,14 @@ import {
   planEta,
   planMilestone,
   planPosition,
+  planVessel,
   VOYAGE_HISTORY_FIELDS,
 } from '@outturn/domain/vessels/rules';
 import { csvRows } from '@outturn/server/positions/csvRows';
 import { raise } from './alerts.js';
 import { cargoes, withCargoReference } from './cargoes.js';
 import { cargoesAboard, followedSince, followerIds, linkedSince } from './following.js';
-import { historyOf, keepHistory } from './history.js';
+import { history, historyOf, keepHistory } from './history.js';
 import { portName, ports } from './ports.js';
 import { nulls, ownCompany, pageOf, table, without } from './table.js';
 
@@ -114,12 +115,14 @@ export default {
   }),
   'GET /vessels': vessels.page,
   'POST /vessels'(call) {
+    const { vessel, fix } = planVessel(call.body, call.now);
     const after = vessels.add(call, {
-      ...call.body,
+      ...vessel,
       announcedEta: call.body.eta,
       announcedAt: call.now,
       createdAt: call.now,
     });
+    if (fix) storeReport(call, { vesselId: after.id, ...fix }, 'manual');
     if (after.eta) keepHistory(call, VOYAGE_HISTORY_FIELDS, { before: {}, after });
     return getVessel(call, after.id);
   },
@@ -127,13 +130,18 @@ export default {
   'PATCH /vessels/:id'(call) {
     const before = getVessel(call);
     const changes = changesIn(before, call.body);
-    const { announced, slip } = planEta(vessels.stored(call, before.id), changes, {
+    const stored = vessels.stored(call, before.id);
+    const replaced = history
+      .all(call, ({ recordId, at }) => recordId === before.id && at > stored.announcedAt)
+      .map(({ at, changes: [{ field, from }] }) => ({ at, eta: field === 'eta' && from }))
+      .reverse();
+    const { announced, slip } = planEta(stored, changes, {
       reason: call.body.reason,
       now: call.now,
     });
     const after = vessels.update(call, { ...changes, ...announced });
     keepHistory(call, VOYAGE_HISTORY_FIELDS, { before, after });
-    raise(call, etaChanged(followed(call, after), slip));
+    raise(call, etaChanged(followed(call, after), slip, { replaced, destPortName: after.destPortName }));
     return getVessel(call);
   },
   'DELETE /vessels/:id': vessels.remove,
@@ -155,6 +163,15 @@ export default {
     raise(call, milestoneAdded(vessel, milestone, cargo));
     call.announce('vessel', vessel.id, cargo ? staffAnd(cargo.companyId) : audience(vessel, call));
     return milestones.add(call, { ...milestone, recordedAt: call.now });
+  },
+  'DELETE /milestones/:id'(call) {
+    const { vesselId: id, cargoId } = milestones.get(call);
+    call.announce(
+      'vessel',
+      id,
+      cargoId ? staffAnd(cargoes.get(call, cargoId).companyId) : audience({ id }, call),
+    );
+    milestones.remove(call);
   },
   'POST /positions': (call) =>
     importPositions({

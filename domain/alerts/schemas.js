@@ -1,9 +1,13 @@
 import * as z from 'zod';
-import { anyOf, failsAs, flag, id, line, pageQuery, text } from '../fields.js';
+import { anyOf, failsAs, flag, id, line, listQuery, text } from '../fields.js';
 import { MAX_PAGE_SIZE } from '../limits.js';
-import { ALERT_CATEGORIES } from '../vocabulary.js';
+import { ALERT_CATEGORIES, SEVERITIES } from '../vocabulary.js';
 
-export const alertQuery = pageQuery({ category: anyOf(ALERT_CATEGORIES), unread: flag });
+export const alertQuery = listQuery({
+  category: anyOf(ALERT_CATEGORIES),
+  severity: anyOf(SEVERITIES),
+  unread: flag,
+});
 
 /** `companyId` must be given, as null for everyone, so that leaving it out never broadcasts. */
 export const newNotice = z.strictObject({ title: line(), body: text(2000).min(1), companyId: id.nullable() });

@@ -75,6 +75,7 @@ export const ENDPOINTS = {
   'POST /vessels/:id/positions': add('writeOperations', a.position, fleet.newPosition),
   'GET /vessels/:id/milestones': list('readOperations', a.milestone),
   'POST /vessels/:id/milestones': add('writeOperations', a.milestone, fleet.newMilestone),
+  'DELETE /milestones/:id': act('writeOperations'),
   'POST /vessels/:id/replacement': act('writeOperations', a.page(a.cargo), vesselReplacement),
   'POST /positions': {
     ...one('feedPositions', a.feedReport, fleet.feedQuery),
@@ -100,6 +101,7 @@ export const ENDPOINTS = {
   'DELETE /documents/:id': act('writeOperations'),
   'PUT /documents/:id/file': { ...act('writeOperations', a.document), upload: ['multipart/form-data'] },
   'GET /documents/:id/file': one('readOperations'),
+  'DELETE /documents/:id/file': act('writeOperations', a.document),
 
   'GET /terminals': one('readOperations', a.page(a.terminal)),
   'GET /tanks': list('readOperations', a.tankSummary, storage.tankQuery),

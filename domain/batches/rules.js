@@ -43,6 +43,7 @@ export const checkBatchRemovable = (batch) =>
   refuseIfAny([batch.status !== 'scheduled' && problem('batchKept')]);
 
 export function planBatch({ status = 'scheduled', ...input }, cargo, now) {
+  refuseIfAny([input.companyId && input.companyId !== cargo.companyId && problem('otherCompany', 'cargoId')]);
   const batch = {
     crudeIntake: 0,
     outputs: [],

@@ -16,6 +16,6 @@ const fields = {
   status: z.enum(BATCH_STATUSES).optional(),
 };
 
-export const newBatch = z.strictObject({ cargoId: id, ...fields });
+export const newBatch = z.strictObject({ cargoId: id, companyId: id.optional(), ...fields });
 export const batchEdit = editOf(fields);
-export const batchQuery = listQuery({ status: anyOf(BATCH_STATUSES), cargoId: id });
+export const batchQuery = listQuery({ status: anyOf(BATCH_STATUSES), cargoId: id, companyId: id });

@@ -47,11 +47,19 @@ function closedCargoProblem(cargo, changes, reason) {
   if (isOpen(cargo) || isEmpty(changes)) return null;
   const frozen = Object.keys(changes).find((field) => !QUANTITIES.includes(field));
   if (frozen) return problem('cargoClosed', frozen);
-  if (changes.loadedQty === null && cargo.stage === 'delivered') return problem('required', 'loadedQty');
+  const cleared = QUANTITIES.find((field) => changes[field] === null);
+  if (cleared && cargo.stage === 'delivered') return problem('required', cleared);
   return !reason && problem('reasonRequired', 'reason');
 }
 
 export const checkOpen = (cargo) => refuseIfAny([!isOpen(cargo) && problem('cargoClosed')]);
+
+/** A closed cargo's papers stand as they were. One that was filed afterwards may be the wrong one, and can be taken back. */
+export const mayWithdraw = (cargo, { required, uploadedAt }) =>
+  isOpen(cargo) || (!required && (!uploadedAt || uploadedAt > cargo.stageDates[cargo.stage]));
+
+export const checkWithdrawable = (cargo, document) =>
+  refuseIfAny([!mayWithdraw(cargo, document) && problem('cargoClosed')]);
 
 export const checkAboard = (cargo, vesselId, field) =>
   refuseIfAny([cargo?.vesselId !== vesselId && problem('cargoNotAboard', field)]);

@@ -39,7 +39,7 @@ export const cargoEdit = editOf({
   stage: z.enum(STAGES),
   loadedQty: quantity.nullable(),
   dischargedQty: quantityOrZero,
-  receivedQty: quantity,
+  receivedQty: quantity.nullable(),
   deliveredAt: instant,
 });
 

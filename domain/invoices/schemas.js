@@ -1,5 +1,18 @@
 import * as z from 'zod';
-import { anyOf, code, date, editOf, failsAs, figure, flag, id, line, listQuery, reason } from '../fields.js';
+import {
+  anyOf,
+  code,
+  date,
+  editOf,
+  failsAs,
+  figure,
+  flag,
+  id,
+  line,
+  listQuery,
+  optionalLine,
+  reason,
+} from '../fields.js';
 import { isCurrency } from '../numbers/currencies.js';
 import { INVOICE_KINDS, INVOICE_STATUSES } from '../vocabulary.js';
 
@@ -8,7 +21,7 @@ const currency = code.refine(isCurrency, failsAs('notCurrency'));
 const fields = {
   companyId: id,
   kind: z.enum(INVOICE_KINDS),
-  number: line(40).nullish(),
+  number: optionalLine(40),
   currency,
   lines: z
     .array(z.strictObject({ desc: line(200), amount: figure }))
@@ -33,7 +46,7 @@ export const newPayment = z.strictObject({
   invoiceId: id,
   amount: figure.positive(),
   at: date.optional(),
-  ref: line(80).nullish(),
+  ref: optionalLine(80),
 });
 export const reversal = z.strictObject({ reason });
 export const paymentQuery = listQuery({ invoiceId: id });

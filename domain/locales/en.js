@@ -292,6 +292,7 @@ export default {
     vesselSilent: { title: '%{vessel} is not reporting', body: 'No position since %{since}.' },
     vesselMilestone: { title: '%{vessel}: %{milestone}', body: 'Logged for %{at}.' },
     cargoMilestone: { title: '%{cargo}: %{milestone}', body: '%{vessel}, %{at}.' },
+    etaNewPort: { title: '%{vessel}: now bound for %{port}', body: 'Due %{eta}. Reason: %{reason}' },
   },
   mail: {
     open: 'Open Outturn',

@@ -307,6 +307,10 @@ export default {
     vesselSilent: { title: '%{vessel} no informa', body: 'Sin posición desde el %{since}.' },
     vesselMilestone: { title: '%{vessel}: %{milestone}', body: 'Registrado para el %{at}.' },
     cargoMilestone: { title: '%{cargo}: %{milestone}', body: '%{vessel}, %{at}.' },
+    etaNewPort: {
+      title: '%{vessel}: ahora rumbo a %{port}',
+      body: 'Llegada prevista: %{eta}. Motivo: %{reason}',
+    },
   },
   mail: {
     open: 'Abrir Outturn',

@@ -309,6 +309,10 @@ export default {
     vesselSilent: { title: '%{vessel} n’émet plus', body: 'Aucune position depuis le %{since}.' },
     vesselMilestone: { title: '%{vessel} : %{milestone}', body: 'Consigné pour le %{at}.' },
     cargoMilestone: { title: '%{cargo} : %{milestone}', body: '%{vessel}, %{at}.' },
+    etaNewPort: {
+      title: '%{vessel} : désormais en route vers %{port}',
+      body: 'Arrivée prévue le %{eta}. Motif : %{reason}',
+    },
   },
   mail: {
     open: 'Ouvrir Outturn',

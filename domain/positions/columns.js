@@ -1,5 +1,6 @@
 // What providers call each column, best name first.
 const NAMES = {
+  id: 'vesselid',
   imo: 'imo imonumber imono imonr vesselimo shipimo',
   mmsi: 'mmsi mmsinumber vesselmmsi shipmmsi',
   time: 'reportedat basedatetime datetime timestamp positiontime positiontimestamp positionat msgtime dtpos tstamp time date',
@@ -24,8 +25,8 @@ export function findColumns(names) {
   return Object.fromEntries(Object.entries(NAMES).map(([column, known]) => [column, indexOf(known)]));
 }
 
-export const missingColumns = ({ imo, mmsi, time, lat, lon }) =>
-  Object.entries({ imo: Math.max(imo, mmsi), reportedAt: time, lat, lon })
+export const missingColumns = ({ id, imo, mmsi, time, lat, lon }) =>
+  Object.entries({ imo: Math.max(id, imo, mmsi), reportedAt: time, lat, lon })
     .filter(([, index]) => index < 0)
     .map(([field]) => field);
 
@@ -37,6 +38,7 @@ export function pickCells(values, columns) {
   };
   const time = /^\d\d?:/.test(cell('time')) ? `${cell('date')} ${cell('time')}` : cell('time');
   return {
+    id: cell('id'),
     imo: cell('imo'),
     mmsi: cell('mmsi'),
     time,

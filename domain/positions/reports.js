@@ -12,11 +12,13 @@ const decimal = (cell) => (cell === '' ? NaN : Number(cell.replace(',', '.')));
 // A spreadsheet or a data frame may have saved an identifier as 9382061.0.
 const identifier = (cell) => bareImo(cell).replace(/\.0$/, '');
 
-/** Finds a row's vessel by its IMO number, else by its MMSI. MMSIs change hands, so another ship's IMO number rules it out. */
+/** Finds a row's vessel by its id, IMO number or MMSI. MMSIs change hands, so another ship's IMO number rules it out. */
 export function vesselFinder(fleet) {
   const byImo = new Map(fleet.map(({ imo, id }) => [imo, id]));
   const byMmsi = new Map(fleet.map(({ mmsi, id }) => [mmsi, id]));
+  const ids = new Set(byImo.values());
   return (cells) => {
+    if (ids.has(cells.id)) return { vesselId: cells.id };
     const [imo, mmsi] = [identifier(cells.imo), identifier(cells.mmsi)];
     const vesselId = byImo.get(imo) ?? (isImo(imo) && hasValidCheckDigit(imo) ? null : byMmsi.get(mmsi));
     if (vesselId) return { vesselId };

@@ -8,6 +8,9 @@ const YEAR_LAST = /^(\d\d?)[-/.](\d\d?)[-/.](\d{4}|\d\d)(?!\d)/;
 const DAY_THEN_NAME = /^(\d\d?)[- ]([a-z]{3})[a-z]*[- ](\d{4}|\d\d)$/i;
 const NAME_THEN_DAY = /^([a-z]{3})[a-z]* (\d\d?),? (\d{4})$/i;
 const UNIX_TIME = /^\d{10}(\d{3})?$/;
+// A spreadsheet's time without its format: days since 30 December 1899.
+const DAY_SERIAL = /^[3-9]\d{4}[.,]\d+$/;
+const SERIAL_OF_1970 = 25_569;
 
 const monthNamed = (name) => MONTHS.indexOf(name.toLowerCase()) + 1;
 
@@ -23,6 +26,8 @@ function readDate(text, dateOrder) {
 /** A report's time as an instant, or null. It is UTC unless it says otherwise. */
 export function readTime(text, dateOrder) {
   if (UNIX_TIME.test(text)) return new Date(Number(text.padEnd(13, '0'))).toISOString();
+  if (DAY_SERIAL.test(text))
+    return new Date(Math.round((text.replace(',', '.') - SERIAL_OF_1970) * 86_400) * 1000).toISOString();
   const clock = text.length <= LONGEST_TIME && CLOCK.exec(text);
   const date = clock && readDate(text.slice(0, clock.index), dateOrder);
   if (!date) return null;

@@ -1,4 +1,4 @@
-import { exceeds, greatest, least, minus, negated, plus, sum } from '../numbers/exact.js';
+import { exceeds, greatest, minus, negated, plus, sum } from '../numbers/exact.js';
 import { problem, refuseIfAny } from '../refusal.js';
 import { futureInstant } from '../time.js';
 
@@ -85,13 +85,6 @@ export function planCorrection(tank, original, { reason, qty }, extremes) {
   ]);
   return entries;
 }
-
-/**
- * What is left of a cargo in a tank. Stock drawn without naming a cargo comes out of the oldest, so the
- * owner's stock belongs first to the cargoes that arrived later.
- */
-export const heldQty = ({ inQty, outQty }, ownerStock, ofLaterCargoes) =>
-  greatest(least(minus(inQty, outQty), minus(ownerStock, ofLaterCargoes)), 0);
 
 /** A corrected entry and its reversal cancel out, so no balance ever stood after either. */
 export const stands = ({ corrected, kind }) => !corrected && kind !== 'reversal';

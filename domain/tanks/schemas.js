@@ -34,6 +34,7 @@ export const tankEdit = editOf({ ...fields, retired: z.literal(true) });
 export const tankQuery = listQuery({
   product: anyOf(PRODUCTS),
   unit: z.enum(UNITS),
+  companyId: id,
   usableBy: id,
   dedicated: flag,
   retired: flag,

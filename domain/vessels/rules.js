@@ -25,7 +25,7 @@ export const isSilent = (vessel, now) =>
  * What changes to a vessel mean for its ETA: the `slip` to announce, if there is one, and what to store as
  * `announced`. That outlives a cleared ETA, until another destination begins a new voyage.
  */
-export function planEta({ eta: previous, announcedEta, announcedAt }, changes, { reason, now }) {
+export function planEta({ eta: previous, announcedEta, destPortId }, changes, { reason, now }) {
   const { eta = previous } = changes;
   const known = 'destPortId' in changes && !(previous && eta) ? null : announcedEta;
   refuseIfAny([eta !== previous && (previous || known) && !reason && problem('reasonRequired', 'reason')]);
@@ -33,7 +33,7 @@ export function planEta({ eta: previous, announcedEta, announcedAt }, changes, {
   const isFar = (other) => eta && other && Math.abs(millisecondsBetween(other, eta)) > ETA_TOLERANCE;
   const from = [known, previous].find(isFar);
   return {
-    slip: from && { from, previous, eta, announcedAt, reason },
+    slip: from && { from, previous, eta, reason, isNewLeg: Boolean(destPortId && changes.destPortId) },
     announced: from || !known ? { announcedEta: eta, announcedAt: now } : {},
   };
 }
@@ -49,6 +49,18 @@ export function planMilestone(vessel, input, { cargo, now }) {
     cargoId: cargo?.id ?? null,
     companyId: cargo?.companyId ?? null,
   };
+}
+
+/** Splits a new vessel into the vessel itself and its first position, if it has one. */
+export function planVessel(
+  { lat = null, lon = null, speedKn = null, heading = null, positionAt, ...vessel },
+  now,
+) {
+  refuseIfAny([
+    (lat === null) !== (lon === null) && problem('required', lat === null ? 'lat' : 'lon'),
+    futureInstant('positionAt', positionAt, now),
+  ]);
+  return { vessel, fix: lat !== null && { lat, lon, speedKn, heading, reportedAt: positionAt ?? now } };
 }
 
 export function planPosition(vesselId, { reportedAt, ...input }, now) {

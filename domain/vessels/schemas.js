@@ -30,16 +30,27 @@ const fields = {
     .optional(),
 };
 
-export const newVessel = z.strictObject(fields);
+const motion = {
+  speedKn: z.number().transform(usableSpeed).nullish(),
+  heading: z.number().transform(usableHeading).nullish(),
+};
+
+export const newVessel = z.strictObject({
+  ...fields,
+  lat: latitude.nullish(),
+  lon: longitude.nullish(),
+  ...motion,
+  positionAt: instant.nullish(),
+});
 export const vesselEdit = editOf(fields);
 export const vesselQuery = listQuery({ status: anyOf(VESSEL_STATUSES), destPortId: id });
 
 export const newPosition = z.strictObject({
   lat: latitude,
   lon: longitude,
-  speedKn: z.number().transform(usableSpeed).nullish(),
-  heading: z.number().transform(usableHeading).nullish(),
+  ...motion,
   reportedAt: instant.nullish(),
+  source: z.literal('manual').optional(),
 });
 
 export const newMilestone = z.strictObject({

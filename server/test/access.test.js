@@ -37,7 +37,7 @@ const TABLE = [
     DELETE /contracts/:id, POST /cargoes, PATCH /cargoes/:id, POST /cargoes/:id/documents, PATCH /documents/:id,
     DELETE /documents/:id, PUT /documents/:id/file, POST /tanks, PATCH /tanks/:id, DELETE /tanks/:id,
     POST /tanks/:id/movements, POST /movements/:id/correction, POST /batches, PATCH /batches/:id,
-    DELETE /batches/:id, POST /vessels/:id/replacement`,
+    DELETE /batches/:id, POST /vessels/:id/replacement, DELETE /milestones/:id, DELETE /documents/:id/file`,
   ],
   [['ops', 'feed'], 'POST /positions'],
   [['ops', 'admin'], 'POST /alerts'],

@@ -6,7 +6,6 @@ export async function makeSamples(w) {
   const cargo = await w.make.cargo({ vesselId: vessel.id, documents: [{ type: 'bill_of_lading' }] });
   await w.ops.put(`/documents/${cargo.documents[0].id}/file`, uploadOf(await pdfOf('Bill'), 'bill.pdf'));
   await w.ops.post(`/vessels/${vessel.id}/positions`, { lat: 1, lon: 2 });
-  await w.ops.post(`/vessels/${vessel.id}/milestones`, { kind: 'departed' });
   const tank = await w.make.tank();
   const invoice = await w.make.invoice();
   const at = '2024-01-01T00:00:00Z';
@@ -17,6 +16,7 @@ export async function makeSamples(w) {
     'feed-keys': await w.admin.post('/feed-keys', { name: 'AIS' }),
     ports: w.to,
     vessels: vessel,
+    milestones: await w.ops.post(`/vessels/${vessel.id}/milestones`, { kind: 'departed' }),
     contracts: await w.make.contract(),
     cargoes: cargo,
     documents: cargo.documents[0],

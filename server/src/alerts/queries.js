@@ -3,7 +3,7 @@ import { MAX_UNREAD_COUNT } from '@outturn/domain/limits';
 import sql from 'sql-template-tag';
 import { collection } from '../db/collection.js';
 import { newestFirst } from '../db/paging.js';
-import { columns, isAnyOf } from '../db/statements.js';
+import { columns, isAnyOf, matches } from '../db/statements.js';
 
 const ALERT = columns('a', 'id companyId category severity rule params targetType targetId createdAt');
 
@@ -23,7 +23,10 @@ export const alerts = collection({
   alias: 'a',
   select: sql`${ALERT}, not (${UNREAD}) as read`,
   order: newestFirst('a'),
+  // An alert is worded when read, so it is found by the names, references and reasons in it.
+  search: matches(`searchable(jsonb_path_query_array(a.params, '$.* ? (@.type() == "string")')::text)`),
   filters: {
+    severity: isAnyOf('a.severity'),
     category: isAnyOf('a.category'),
     unread: (isUnread) => (isUnread ? UNREAD : sql`a.seq <= ${NEWEST_READ} and not (${UNREAD})`),
   },

@@ -13,6 +13,6 @@ export const batches = collection({
   joins: sql`left join cargoes c on c.id = b.cargo_id`,
   order: newestFirst('b'),
   search: matches('b.search'),
-  filters: { status: isAnyOf('b.status'), cargoId: equals('b.cargo_id') },
+  filters: { status: isAnyOf('b.status'), cargoId: equals('b.cargo_id'), companyId: equals('b.company_id') },
   present: withBatchFigures,
 });

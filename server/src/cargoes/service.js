@@ -15,13 +15,14 @@ import { contracts } from '../contracts/queries.js';
 import { wholeList } from '../db/paging.js';
 import { insert, update } from '../db/statements.js';
 import { historian } from '../history/history.js';
+import { withNamesakesApart } from '../history/namesakes.js';
 import { cargoes, getCargo, getLockedCargo } from './queries.js';
 
 const keepHistory = historian('cargo', CARGO_HISTORY_FIELDS);
 
 async function afterSaving(call, id, before) {
   const after = await getCargo(call, id);
-  keepHistory(call, { before, after });
+  keepHistory(call, await withNamesakesApart(call, before, after));
   call.announce('cargo', id, staffAnd(after.companyId));
   await remindOfCargoes(call, sql`c.id = ${id}`);
   if (after.vesselId && after.vesselId !== before?.vesselId)

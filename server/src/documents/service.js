@@ -1,11 +1,16 @@
 import { extname } from 'node:path';
 import { staffAnd } from '@outturn/domain/api/live';
-import { checkOpen } from '@outturn/domain/cargoes/rules';
-import { DOCUMENT_HISTORY_FIELDS, documentLabel } from '@outturn/domain/documents/rules';
+import { checkOpen, checkWithdrawable } from '@outturn/domain/cargoes/rules';
+import {
+  attachingTo,
+  DOCUMENT_HISTORY_FIELDS,
+  documentLabel,
+  NO_FILE,
+} from '@outturn/domain/documents/rules';
 import { changesIn, isEmpty } from '@outturn/domain/edits';
 import sql from 'sql-template-tag';
 import { remindOfCargoes } from '../alerts/timed.js';
-import { cargoes } from '../cargoes/queries.js';
+import { cargoes, datedCargoes } from '../cargoes/queries.js';
 import { insert, update } from '../db/statements.js';
 import { historian } from '../history/history.js';
 import { documents } from './queries.js';
@@ -14,7 +19,7 @@ const keepHistory = historian('cargo', DOCUMENT_HISTORY_FIELDS);
 
 /** A cargo's lock covers its documents, so that none changes while its delivery is being judged. */
 async function getLocked(call) {
-  const cargo = await cargoes.getLocked(call, (await documents.get(call)).cargoId);
+  const cargo = await datedCargoes.getLocked(call, (await documents.get(call)).cargoId);
   return { cargo, before: await documents.get(call) };
 }
 
@@ -50,7 +55,7 @@ export async function editDocument(call) {
 
 export async function removeDocument(call) {
   const { cargo, before } = await getLocked(call);
-  checkOpen(cargo);
+  checkWithdrawable(cargo, before);
   await documents.remove(call);
   await afterSaving(call, cargo, { action: 'documentRemoved', before });
 }
@@ -61,7 +66,7 @@ export async function attachFile(call, { content, ...file }) {
     before.fileSize === content.length &&
     (await call.db.row(sql`select id from document_files where id = ${before.id} and content = ${content}`));
   if (isRepeat) return before;
-  if (before.fileName) checkOpen(cargo);
+  if (before.fileName) checkWithdrawable(cargo, before);
   // Those who may not open an invoice copy still see its name, which could give the amount away.
   if (before.type === 'invoice_copy') file.fileName = cargo.reference + extname(file.fileName);
 
@@ -69,5 +74,14 @@ export async function attachFile(call, { content, ...file }) {
     sql`${insert('document_files', { id: before.id, content })} on conflict (id) do update set content = excluded.content`,
   );
   call.db.later(update('documents', before.id, { ...file, fileSize: content.length, uploadedAt: call.now }));
-  return afterSaving(call, cargo, { action: 'fileAttached', before, after: await documents.get(call) });
+  return afterSaving(call, cargo, { action: attachingTo(before), before, after: await documents.get(call) });
+}
+
+export async function removeFile(call) {
+  const { cargo, before } = await getLocked(call);
+  if (!before.fileName) return before;
+  checkWithdrawable(cargo, before);
+  call.db.later(sql`delete from document_files where id = ${before.id}`);
+  call.db.later(update('documents', before.id, NO_FILE));
+  return afterSaving(call, cargo, { action: 'fileRemoved', before, after: await documents.get(call) });
 }

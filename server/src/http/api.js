@@ -73,6 +73,11 @@ function serveEndpoint(api, services, name, endpoint) {
 /** Serves every endpoint: authorise, validate, then run its route as the caller's database role. */
 export function serveApi(api, services) {
   api.decorateRequest('user', null);
+  // Many clients name JSON as the content type of every request, also of a DELETE, which has no body.
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) =>
+    request.method === 'DELETE' ? done(null, undefined) : parseJson(request, text, done),
+  );
   for (const [name, endpoint] of Object.entries(ENDPOINTS)) {
     if (endpoint.may !== 'feedPositions') {
       serveEndpoint(api, services, name, endpoint);

@@ -35,6 +35,7 @@ it.each([
     'date and time apart, in minutes',
     "imo, date, time, lat, lon, speed\r§, 15-Mar-2024, 14:30, 51°30'N, 4°15'W, 12.5",
   ],
+  ['a spreadsheet’s unformatted time', 'imo;timestamp;lat;lon;speed\n§;45366,6041666667;51,5;-4,25;12,5'],
   ['Unix time', 'imo,timestamp,lat,lon,speed\n§.0,1710513000,51.5,-4.25,12.5'],
 ])('reads a file with %s', async (_, text) => {
   expect(await importing(text)).toMatchObject({

@@ -1,4 +1,3 @@
-import { heldQty } from '@outturn/domain/tanks/movements';
 import { withSpace } from '@outturn/domain/tanks/rules';
 import sql, { raw } from 'sql-template-tag';
 import { collection } from '../db/collection.js';
@@ -23,6 +22,7 @@ export const tanks = collection({
   filters: {
     product: isAnyOf('t.product'),
     unit: equals('t.unit'),
+    companyId: equals('t.company_id'),
     retired: equals('t.retired'),
     dedicated: equals('(t.company_id is not null)'),
     usableBy: (companyId) => sql`coalesce(t.company_id = ${companyId}, true)`,
@@ -55,24 +55,3 @@ export const storageTotals = (call) => totalsBy(call, 't.unit', 'unit');
 export const IN_AND_OUT = sql`
   coalesce(sum(net) filter (where (net > 0) <> (kind = 'reversal')), 0) as "inQty",
   coalesce(sum(-net) filter (where (net < 0) <> (kind = 'reversal')), 0) as "outQty"`;
-
-export async function tanksHolding({ db }, cargoId) {
-  const holdings = await db.rows(sql`
-    select t.id as "tankId", ${columns('t', 'name terminalName')}, "inQty", "outQty", s.stock, (
-      select coalesce(sum(net), 0) from (
-        select sum(net) as net from movements
-        where tank_id = m.tank_id and company_id = m.company_id and cargo_id is not null
-        group by cargo_id having sum(net) > 0 and (min(at), min(slot)) > (m.at, m.slot)
-      ) later
-    ) as later
-    from (
-      select tank_id, company_id, min(at) as at, min(slot) as slot, ${IN_AND_OUT}
-      from movements where cargo_id = ${cargoId} group by 1, 2
-    ) m
-    join tank_stocks s using (tank_id, company_id) join tanks t on t.id = m.tank_id
-    where "inQty" + "outQty" > 0 order by t.terminal_name, t.sort_name`);
-  return holdings.map(({ stock, later, ...holding }) => ({
-    ...holding,
-    heldQty: heldQty(holding, stock, later),
-  }));
-}

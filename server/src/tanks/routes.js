@@ -1,8 +1,8 @@
-import { cargoes } from '../cargoes/queries.js';
 import { wholeList } from '../db/paging.js';
+import { listHoldings } from './holdings.js';
 import { dailyLevels, ledgerPage, movements, summariseMonth } from './ledger.js';
 import { correctMovement, recordMovement } from './movements.js';
-import { getTank, tanks, tanksHolding, terminalTotals } from './queries.js';
+import { getTank, tanks, terminalTotals } from './queries.js';
 import { addTank, editTank, removeTank } from './service.js';
 
 export default {
@@ -18,9 +18,5 @@ export default {
   'POST /tanks/:id/movements': recordMovement,
   'GET /movements/:id': movements.get,
   'POST /movements/:id/correction': correctMovement,
-
-  async 'GET /cargoes/:id/tanks'(call) {
-    const [, holdings] = await Promise.all([cargoes.get(call), tanksHolding(call, call.params.id)]);
-    return wholeList(holdings);
-  },
+  'GET /cargoes/:id/tanks': listHoldings,
 };

@@ -1,6 +1,7 @@
 import { historyOf } from '../history/history.js';
+import { addMilestone, removeMilestone } from './milestones.js';
 import { getFleet, getVessel, milestones, vessels } from './queries.js';
-import { addMilestone, addVessel, editVessel, removeVessel } from './service.js';
+import { addVessel, editVessel, removeVessel } from './service.js';
 
 export default {
   'GET /fleet': getFleet,
@@ -12,4 +13,5 @@ export default {
   'GET /vessels/:id/history': historyOf(vessels),
   'GET /vessels/:id/milestones': (call) => milestones.pageOf(call, vessels, 'm.vessel_id'),
   'POST /vessels/:id/milestones': addMilestone,
+  'DELETE /milestones/:id': removeMilestone,
 };

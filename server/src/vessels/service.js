@@ -1,38 +1,44 @@
 import { etaChanged } from '@outturn/domain/alerts/rules/etaChanged';
-import { milestoneAdded } from '@outturn/domain/alerts/rules/milestoneAdded';
 import { vesselSilent } from '@outturn/domain/alerts/rules/vesselSilent';
 import { staffAnd } from '@outturn/domain/api/live';
 import { changesIn, isEmpty } from '@outturn/domain/edits';
-import { planEta, planMilestone, VOYAGE_HISTORY_FIELDS } from '@outturn/domain/vessels/rules';
+import { planEta, planVessel, VOYAGE_HISTORY_FIELDS } from '@outturn/domain/vessels/rules';
 import sql from 'sql-template-tag';
 import { raise } from '../alerts/raise.js';
-import { cargoes } from '../cargoes/queries.js';
 import { assign, columns, insert, update } from '../db/statements.js';
 import { historian } from '../history/history.js';
-import { followedVessels, getVessel, milestones, vessels } from './queries.js';
+import { withNamesakesApart } from '../history/namesakes.js';
+import { storeReports } from '../positions/store.js';
+import { followedVessels, getVessel, vessels } from './queries.js';
 
 const keepHistory = historian('vessel', VOYAGE_HISTORY_FIELDS);
 
 export async function addVessel(call) {
-  const { name, imo, type, ...state } = call.body;
+  const { vessel: given, fix } = planVessel(call.body, call.now);
+  const { name, imo, type, ...state } = given;
   const id = await vessels.add(call, { name, imo, type });
   call.db.later(insert('vessel_states', { id, ...state, announcedEta: state.eta }));
   call.announce('vessel', id, staffAnd());
+  if (fix) await storeReports(call, [{ vesselId: id, ...fix }], 'manual');
 
   const vessel = await getVessel(call, id);
   if (vessel.eta) keepHistory(call, { before: {}, after: vessel });
   return vessel;
 }
 
+/** The ETA that was last announced, and those that have given way since. */
+const etasOf = ({ db, params }) =>
+  db.row(sql`
+    select ${columns('s', 'announcedEta')}, to_json(array (
+      select json_build_object('eta', change -> 'from', 'at', h.at) from history h, jsonb_array_elements(h.changes) change
+      where h.record_id = s.id and h.at > s.announced_at and change ->> 'field' = 'eta' order by h.seq
+    )) as replaced
+    from vessel_states s where id = ${params.id}`);
+
 export async function editVessel(call) {
   const { db, params, body, now } = call;
   vessels.lock(call, params.id);
-  const [before, etas] = await Promise.all([
-    getVessel(call),
-    db.row(
-      sql`select ${columns('s', 'announcedEta announcedAt')} from vessel_states s where id = ${params.id}`,
-    ),
-  ]);
+  const [before, etas] = await Promise.all([getVessel(call), etasOf(call)]);
   const changes = changesIn(before, body);
   if (isEmpty(changes)) return before;
 
@@ -42,8 +48,12 @@ export async function editVessel(call) {
   db.later(update('vessel_states', params.id, { ...state, ...announced }));
 
   const [after, followed] = await Promise.all([getVessel(call), followedVessels.get(call)]);
-  if ('eta' in changes || 'destPortId' in changes) keepHistory(call, { before, after });
-  raise(call, [...etaChanged(followed, slip), ...vesselSilent(followed, now)]);
+  if ('eta' in changes || 'destPortId' in changes)
+    keepHistory(call, await withNamesakesApart(call, before, after));
+  raise(call, [
+    ...etaChanged(followed, slip, { ...etas, destPortName: after.destPortName }),
+    ...vesselSilent(followed, now),
+  ]);
   call.announce('vessel', params.id, staffAnd(...followed.followerIds));
   return after;
 }
@@ -51,15 +61,4 @@ export async function editVessel(call) {
 export function removeVessel(call) {
   call.announce('vessel', call.params.id, staffAnd());
   return vessels.remove(call);
-}
-
-export async function addMilestone(call) {
-  const [vessel, cargo] = await Promise.all([
-    followedVessels.get(call),
-    cargoes.find(call, call.body.cargoId),
-  ]);
-  const milestone = planMilestone(vessel, call.body, { cargo, now: call.now });
-  raise(call, milestoneAdded(vessel, milestone, cargo));
-  call.announce('vessel', vessel.id, cargo ? staffAnd(cargo.companyId) : staffAnd(...vessel.followerIds));
-  return milestones.get(call, await milestones.add(call, milestone));
 }

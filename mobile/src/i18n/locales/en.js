@@ -112,6 +112,8 @@ export default {
     paymentRecorded: 'Payment recorded',
     paymentReversed: 'Payment reversed',
     batchRemoved: 'Batch deleted',
+    fileReplaced: 'File replaced',
+    fileRemoved: 'File removed',
   },
   unit: { bbl: 'Barrels (bbl)', mt: 'Tonnes (mt)' },
   signIn: {

@@ -113,6 +113,8 @@ export default {
     paymentRecorded: 'Pago registrado',
     paymentReversed: 'Pago revertido',
     batchRemoved: 'Lote eliminado',
+    fileReplaced: 'Archivo sustituido',
+    fileRemoved: 'Archivo retirado',
   },
   unit: { bbl: 'Barriles (bbl)', mt: 'Toneladas (mt)' },
   signIn: {

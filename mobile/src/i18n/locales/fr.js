@@ -113,6 +113,8 @@ export default {
     paymentRecorded: 'Paiement enregistré',
     paymentReversed: 'Paiement contre-passé',
     batchRemoved: 'Lot supprimé',
+    fileReplaced: 'Fichier remplacé',
+    fileRemoved: 'Fichier retiré',
   },
   unit: { bbl: 'Barils (bbl)', mt: 'Tonnes (mt)' },
   signIn: {
