@@ -1,6 +1,6 @@
 import { ROLES } from './vocabulary.js';
 
-const CUSTOMER_ROLES = ['customer_viewer', 'customer_finance'];
+export const CUSTOMER_ROLES = ['customer_viewer', 'customer_finance'];
 
 const ROLES_THAT_MAY = {
   readOperations: ROLES,

@@ -21,7 +21,7 @@ test('1. a new viewer on an empty database sees zeros and “No cargoes yet”',
     'Tank utilisation 0%',
     'Active batches 0',
     'Open contracts 0',
-    '0 Nominated',
+    'Nominated 0',
   ]) {
     await expect(viewer.role('button', new RegExp(`^${card}`))).toBeVisible();
   }
@@ -159,7 +159,7 @@ test('11. reopened with no network, it shows cached lists under a banner and dis
   await ops.sees("You're offline", /^Last updated/, 'OT-1001');
   await expect(ops.role('button', 'Nominate cargo')).toBeDisabled();
   await ops.tap(/^OT-1001/);
-  await ops.sees('Not saved on this device');
+  await ops.sees('1,000,000 bbl', 'Not saved on this device');
   await ops.tap('Back', 'Dashboard', 'Storage');
   await ops.sees('T-9');
 

@@ -14,7 +14,7 @@ test('a cargo goes through every stage, three tanks and the refinery to delivery
   await ops.tap('Assign vessel');
   await ops.pick('Vessel', 'Tern');
   await ops.tap('Assign vessel', 'Replace vessel');
-  await ops.pick('Vessel', 'Skua');
+  await ops.pick('New vessel', 'Skua');
   await ops.type({ Reason: 'Engine trouble' });
   await ops.tap('Save', 'Start loading', 'Confirm', 'Mark in transit');
   await ops.type({ 'Loaded quantity': '1,000,000' });
@@ -90,7 +90,7 @@ test('an invoice is drafted, issued, mispaid, put right and settled, on a German
   await finance.type({ Reason: 'Typo' });
   await finance.tap('Reverse payment');
   await finance.sees('Reversed');
-  await finance.tap('Record payment', 'Pay the rest', 'Save');
+  await finance.tap('Record payment', 'Full amount', 'Save');
   await (await open('financeA', '/invoices')).sees('You owe', 'USD 10,000.30', 'Settled in full');
 });
 
@@ -119,7 +119,7 @@ test('imported positions move a customer’s marker, and a route is planned by p
   const vessel = await w.make.vessel({ name: 'Tern', destPortId: w.to.id });
   await w.make.cargo({ vesselId: vessel.id });
   const viewer = await open('viewerA', '/map');
-  await viewer.sees('Vessels appear here once they report a position.');
+  await viewer.sees(/^A vessel appears here/);
 
   const ops = await open('ops', '/vessels', { viewport: DESK });
   await ops.tap('Import positions');
@@ -165,7 +165,7 @@ test('a tank added from its picker is chosen, and takes no more than the cargo h
   await ops.tap('Record movement', /^Tank: /, 'Add tank');
   await ops.type({ Terminal: 'Botlek', 'Tank name': 'B-2', Capacity: '500,000' });
   await ops.tap('Save');
-  await ops.sees('B-2 · Botlek', 'Use the most: 30,000 bbl');
+  await ops.sees('B-2 · Botlek', 'Use maximum: 30,000 bbl');
   await ops.type({ Quantity: '300,000' });
   await ops.sees('Only 30,000 bbl of OT-1001 is not yet in a tank.');
 });

@@ -76,7 +76,7 @@ test('a pending user gets in when given a role, and is out at once when deactiva
   const user = await open('pending');
   await user.sees('Access is pending');
   const admin = await open('admin', `/admin/users/${w.pending.session.user.id}`, { viewport: DESK });
-  await admin.tap('Edit', 'Operations', 'Save');
+  await admin.tap('Edit', 'Operations staff', 'Save', 'Confirm');
   await user.sees('Vessels at sea');
   await admin.tap('Deactivate', 'Confirm');
   await user.sees('Welcome aboard');

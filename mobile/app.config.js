@@ -13,24 +13,28 @@ const PROMPTS = {
     'Outturn uses the camera to photograph a cargo’s documents.',
     'Outturn attaches the photos that you choose to a cargo’s documents.',
     'Outturn uses your location only to centre the map.',
+    'Outturn does not read your motion activity.',
   ],
   es: [
     'Outturn usa la cámara para fotografiar los documentos de una carga.',
     'Outturn adjunta las fotos que elija a los documentos de una carga.',
     'Outturn usa su ubicación solo para centrar el mapa.',
+    'Outturn no lee su actividad física.',
   ],
   fr: [
     'Outturn utilise l’appareil photo pour les documents d’une cargaison.',
     'Outturn joint les photos choisies aux documents d’une cargaison.',
     'Outturn utilise votre position uniquement pour centrer la carte.',
+    'Outturn ne lit pas votre activité physique.',
   ],
 };
-const [cameraPermission, photosPermission, locationWhenInUsePermission] = PROMPTS.en;
-const toInfoPlist = ([camera, photos, location]) => ({
+const [cameraPermission, photosPermission, locationWhenInUsePermission, motionUsagePermission] = PROMPTS.en;
+const toInfoPlist = ([camera, photos, location, motion]) => ({
   ios: {
     NSCameraUsageDescription: camera,
     NSPhotoLibraryUsageDescription: photos,
     NSLocationWhenInUseUsageDescription: location,
+    NSMotionUsageDescription: motion,
   },
 });
 
@@ -80,7 +84,8 @@ module.exports = {
         locationWhenInUsePermission,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never asked for, but expo-location links CoreMotion and the App Store refuses that without a text.
+        motionUsagePermission,
       },
     ],
     [

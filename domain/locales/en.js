@@ -3,8 +3,8 @@ export default {
   role: {
     customer_viewer: 'Customer viewer',
     customer_finance: 'Customer finance',
-    ops_staff: 'Operations',
-    finance_staff: 'Finance',
+    ops_staff: 'Operations staff',
+    finance_staff: 'Finance staff',
     admin: 'Administrator',
   },
   product: {
@@ -186,8 +186,8 @@ export default {
     staleEdit: 'Someone else changed this record while you were editing',
     keyReused: 'This was already saved with other details. Check the record before saving again',
     reasonRequired: 'Give a reason for this change',
-    inUse: 'This cannot be deleted, because it is used in %{referrer}',
-    inUseDeactivate: 'This cannot be deleted, because it is used in %{referrer}. Deactivate it instead',
+    inUse: 'This cannot be deleted, because it is linked to %{referrer}',
+    inUseDeactivate: 'This cannot be deleted, because it is linked to %{referrer}. Deactivate it instead',
     lastAdmin: 'At least one active administrator must remain',
     credentialsRequired: 'Give an e-mail address with its passcode, a passkey or a refresh token',
     wrongPasscode: 'This passcode is wrong or has expired',

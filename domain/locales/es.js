@@ -3,8 +3,8 @@ export default {
   role: {
     customer_viewer: 'Cliente: consulta',
     customer_finance: 'Cliente: finanzas',
-    ops_staff: 'Operaciones',
-    finance_staff: 'Finanzas',
+    ops_staff: 'Equipo de operaciones',
+    finance_staff: 'Equipo de finanzas',
     admin: 'Administrador',
   },
   product: {
@@ -87,7 +87,7 @@ export default {
     file: 'Archivo',
     grade: 'Calidad',
     heading: 'Rumbo',
-    imo: 'Número OMI',
+    imo: 'Número IMO',
     kind: 'Clase',
     lat: 'Latitud',
     laycanEnd: 'Fin del laycan',
@@ -250,7 +250,7 @@ export default {
     unreadableRow: 'No se puede leer la fila',
     brokenJson: 'El JSON está roto aquí y no se leyó nada más',
     extraCells: 'La fila tiene más celdas que la cabecera',
-    noVessel: 'Sin número OMI ni MMSI válido',
+    noVessel: 'Sin número IMO ni MMSI válido',
     unknownVessel: 'Ningún buque tiene el número %{value}',
     noPosition: 'Sin posición',
     badLatitude: '«%{value}» no es una latitud',

@@ -3,8 +3,8 @@ export default {
   role: {
     customer_viewer: 'Client : lecture',
     customer_finance: 'Client : finance',
-    ops_staff: 'Exploitation',
-    finance_staff: 'Finance',
+    ops_staff: 'Équipe exploitation',
+    finance_staff: 'Équipe finance',
     admin: 'Administrateur',
   },
   product: {
@@ -87,7 +87,7 @@ export default {
     file: 'Fichier',
     grade: 'Qualité',
     heading: 'Cap',
-    imo: 'Numéro OMI',
+    imo: 'Numéro IMO',
     kind: 'Nature',
     lat: 'Latitude',
     laycanEnd: 'Fin du laycan',
@@ -255,7 +255,7 @@ export default {
     unreadableRow: 'La ligne est illisible',
     brokenJson: 'Le JSON est rompu ici, et la suite n’a pas été lue',
     extraCells: 'La ligne a plus de cellules que l’en-tête',
-    noVessel: 'Ni numéro OMI ni MMSI utilisable',
+    noVessel: 'Ni numéro IMO ni MMSI utilisable',
     unknownVessel: 'Aucun navire ne porte le numéro %{value}',
     noPosition: 'Pas de position',
     badLatitude: '« %{value} » n’est pas une latitude',

@@ -78,7 +78,14 @@ it('cuts percentages and never rounds them', () => {
 
 it('writes money in its currency’s decimals and the language’s marks', () => {
   expect(createFormats('en').money(11_250_000_000, 'JPY')).toBe('JPY 11,250,000,000');
-  expect(createFormats('es').money(1234.5, 'KWD')).toBe('KWD 1.234,500');
+  expect(createFormats('es').money(1234.5, 'KWD')).toBe('1.234,500\u00a0KWD');
+});
+
+it('writes the first of a month as each language does', () => {
+  expect(['en', 'fr'].map((locale) => createFormats(locale).date('2027-10-01'))).toEqual([
+    '1 Oct 2027',
+    '1er\u00a0oct. 2027',
+  ]);
 });
 
 it.each([

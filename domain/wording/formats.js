@@ -12,9 +12,15 @@ export const NOTHING = '—';
 const NO_BREAK_SPACE = '\u00a0';
 
 const MARKS = {
-  en: { decimal: '.', group: ',', percent: '%' },
-  es: { decimal: ',', group: '.', percent: `${NO_BREAK_SPACE}%` },
-  fr: { decimal: ',', group: NO_BREAK_SPACE, percent: `${NO_BREAK_SPACE}%` },
+  en: { decimal: '.', group: ',', percent: '%', tie: ' ', isCurrencyFirst: true },
+  es: { decimal: ',', group: '.', percent: `${NO_BREAK_SPACE}%`, tie: NO_BREAK_SPACE },
+  fr: {
+    decimal: ',',
+    group: NO_BREAK_SPACE,
+    percent: `${NO_BREAK_SPACE}%`,
+    tie: NO_BREAK_SPACE,
+    firstDay: '[1er]',
+  },
 };
 
 const orNothing =
@@ -34,19 +40,26 @@ export function createFormats(locale, { inUtc = false } = {}) {
   const number = (figure, decimals) => writeNumber(figure, marks, decimals);
   const plusSign = (figure) => (exceeds(figure, 0) ? '+' : '');
   const percentage = (fraction, decimals) => Exact(fraction).times(100).round(decimals);
-  const calendar = (pattern) => orNothing((date) => dayjs(date).locale(locale).format(pattern));
+  const written = (time, pattern) =>
+    time
+      .locale(locale)
+      .format(pattern.replace('D ', ((time.date() === 1 && marks.firstDay) || 'D') + marks.tie));
+  const calendar = (pattern) => orNothing((date) => written(dayjs(date), pattern));
   const clock = (pattern) =>
     orNothing((instant) => {
-      const time = (inUtc ? dayjs.utc(instant) : dayjs(instant)).locale(locale);
-      return `${time.format(pattern)} ${zoneOf(time)}`;
+      const time = inUtc ? dayjs.utc(instant) : dayjs(instant);
+      return `${written(time, pattern)} ${zoneOf(time)}`;
     });
 
   return {
     number: orNothing(number),
-    quantity: orNothing((qty, unit) => `${number(qty)} ${unit}`),
-    signedQuantity: orNothing((qty, unit) => `${plusSign(qty)}${number(qty)} ${unit}`),
+    quantity: orNothing((qty, unit) => number(qty) + marks.tie + unit),
+    signedQuantity: orNothing((qty, unit) => plusSign(qty) + number(qty) + marks.tie + unit),
     amount: orNothing((amount, currency) => number(amount, currencyDecimals(currency))),
-    money: orNothing((amount, currency) => `${currency} ${number(amount, currencyDecimals(currency))}`),
+    money: orNothing((amount, currency) => {
+      const parts = [number(amount, currencyDecimals(currency)), currency];
+      return (marks.isCurrencyFirst ? parts.reverse() : parts).join(marks.tie);
+    }),
     percent: orNothing((fraction) => number(percentage(fraction, 1)) + marks.percent),
     signedPercent: orNothing((fraction) => {
       const cut = percentage(fraction, 2);

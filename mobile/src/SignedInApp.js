@@ -24,7 +24,7 @@ export default function SignedInApp({ user }) {
       >
         <StatusBar style="dark" />
         {isPending(user) ? <PendingScreen /> : <Navigation />}
-        <PasskeyOffer />
+        {!isPending(user) && <PasskeyOffer />}
       </PersistQueryClientProvider>
     </AccountContext>
   );

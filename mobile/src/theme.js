@@ -23,7 +23,7 @@ export const tones = {
   red: { text: '#B91C1C', fill: '#FEF2F2', solid: '#EF4444' },
   blue: { text: '#1D4ED8', fill: '#EFF6FF', solid: '#3B82F6' },
   navy: { text: colour.accent, fill: '#EFF6FF', solid: colour.accent },
-  violet: { text: '#6D28D9', fill: '#F5F3FF', solid: '#8B5CF6' },
+  black: { text: colour.ink, fill: '#F3F4F6', solid: colour.ink },
   grey: { text: '#4B5563', fill: '#F3F4F6', solid: '#6B7280' },
 };
 
@@ -37,7 +37,9 @@ export const inkOf = (tone) => tones[tone]?.text ?? colour[tone];
 export const corner = { badge: 4, control: 8, card: 12, sheet: 24 };
 export const GUTTER = 16;
 export const TARGET = 44;
+export const ROOMY = 744;
 export const WIDE = 1024;
+export const TABLE = 1180;
 export const SIDEBAR = 248;
 
 export const outlined = {

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Linking, Platform } from 'react-native';
+import { ActionSheetIOS, Linking, Platform } from 'react-native';
 import { adapterFor } from '../../dev/fake/adapter';
 import { createFake } from '../../dev/fake/fake';
 import { EMAILS } from '../../dev/harness/business';
@@ -14,6 +14,8 @@ configure({ asyncUtilTimeout: 15_000 });
 export const w = {};
 
 beforeEach(async () => {
+  // The whole app runs on real timers here, so lists, animations and live events also update between steps.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   await AsyncStorage.clear();
   Object.assign(w, await createFake());
 });
@@ -58,6 +60,15 @@ export async function signIn(who) {
 export async function open(who, path, parts) {
   startApp(path, parts);
   await signIn(who);
+}
+
+const actionSheet = jest.spyOn(ActionSheetIOS, 'showActionSheetWithOptions').mockImplementation(() => {});
+
+export async function chooseFromMenu(button, option) {
+  await tap(button);
+  if (Platform.OS === 'android') return tap(option);
+  const [{ options }, onChoose] = actionSheet.mock.lastCall;
+  return act(async () => onChoose(options.indexOf(option)));
 }
 
 export async function pickDate(label, date) {

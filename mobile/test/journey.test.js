@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { open, pickDate, sees, seesNo, signIn, tap, type, w } from './app';
+import { chooseFromMenu, open, pickDate, sees, seesNo, signIn, tap, type, w } from './app';
 
 it('takes a cargo from nomination to delivery, for its own customer’s eyes only', async () => {
   await w.make.vessel({ name: 'Tern' });
@@ -39,11 +39,14 @@ it('takes a cargo from nomination to delivery, for its own customer’s eyes onl
   await tap('Mark at terminal', 'Confirm', 'Start refining', 'Confirm');
   await sees('Missing documents: Bill of lading, Certificate of quality');
 
-  await tap('Upload: Bill of lading', 'Choose a file', 'Upload: Certificate of quality', 'Choose a photo');
+  await chooseFromMenu('Upload: Certificate of quality', 'Choose a photo');
   await sees('scan.jpg');
   await tap('Confirm delivery');
+  await chooseFromMenu('Upload: Bill of lading', 'Choose a file');
+  await seesNo('Missing documents: Bill of lading');
   await type({ 'Received quantity': '996,900' });
   await tap('Confirm delivery');
+  await seesNo('Confirm delivery');
   await sees('Outturn −1,600 bbl · −0.16%');
   expect(await w.viewerA.items('/cargoes')).toMatchObject([
     { stage: 'delivered', laycanStart: w.day(10), receivedQty: 996_900 },

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
 import { requestForegroundPermissionsAsync } from 'expo-location';
 import { camera } from 'react-native-maps';
+import { adapterFor } from '../../dev/fake/adapter';
 import { open, sees, tap, w } from './app';
 
 let path;
@@ -51,4 +53,18 @@ it('keeps its list and sheets in a build without a map', async () => {
   await open('viewerA', '/map', { MapSurface: null });
   await tap('1 vessel', 'Tern', 'Vessel details');
   await sees("30°00.0'N 175°00.0'E");
+});
+
+it.each(['ais.csv', 'ais.json'])('hands %s to the network by its address, unread', async (name) => {
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri: `file:///${name}`, name, size: 40_000_000 }] });
+  const upload = jest.fn(async () => ({
+    status: 200,
+    data: { stored: 400_000, repeated: 0, unknown: 0, skipped: 0, problems: [] },
+  }));
+  await open('ops', '/vessels/import', {
+    adapter: (config) => (config.url === '/positions' ? upload : adapterFor(w))(config),
+  });
+  await tap('Choose a file');
+  await sees('400,000');
+  expect(upload.mock.lastCall[0].data.uri).toBe(`file:///${name}`);
 });

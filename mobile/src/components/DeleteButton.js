@@ -4,6 +4,13 @@ import { useWording } from '../i18n/wording';
 import { Button } from './Button';
 import { useConfirm } from './Confirm';
 
+export const deletionQuestion = (name, t) => ({
+  title: t('common.deleteTitle', { name }),
+  message: t('common.cannotUndo'),
+  action: t('common.delete'),
+  isDestructive: true,
+});
+
 /** Deletes the record on screen and leaves it. If it is in use, `deactivation` is offered in its place. */
 export function DeleteButton({ label, name, request, deactivation }) {
   const { t } = useWording();
@@ -19,12 +26,7 @@ export function DeleteButton({ label, name, request, deactivation }) {
     });
 
   async function onPress() {
-    const ask = {
-      title: t('common.deleteTitle', { name }),
-      message: t('common.cannotUndo'),
-      action: t('common.delete'),
-      isDestructive: true,
-    };
+    const ask = deletionQuestion(name, t);
     if (await run(remove, { ask, done: t('common.deleted') })) navigation.goBack();
   }
   return (

@@ -1,12 +1,13 @@
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsWide } from '../hooks/useIsWide';
+import { useIsWide } from '../hooks/widths';
 import { useWording } from '../i18n/wording';
 import { createSignal } from '../lib/signal';
 import { colour, corner, GUTTER, lifted } from '../theme';
 import { Button } from './Button';
 import { Row } from './layout';
 import { Text } from './Text';
+import { Toasts } from './Toasts';
 
 const [closeSheets, useClosing] = createSignal();
 export { closeSheets };
@@ -52,6 +53,8 @@ export function Sheet({ title, onClose, isTall, children }) {
         </View>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       </KeyboardAvoidingView>
+      {/* On a phone a modal covers the app's own toasts. */}
+      {Platform.OS !== 'web' && <Toasts />}
     </Modal>
   );
 }

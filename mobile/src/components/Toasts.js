@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { useIsWide } from '../hooks/useIsWide';
+import { useIsWide } from '../hooks/widths';
 import { GUTTER, lifted, outlined } from '../theme';
 import { IconTile } from './Icon';
 import { Column, Row } from './layout';
@@ -16,6 +16,7 @@ export const toast = {
   refused: (message) =>
     show(message, { tone: 'red', icon: 'alert-circle-outline' }, { visibilityTime: 5000 }),
   alert: ({ title, body, ...props }) => show(title, props, { text2: body, visibilityTime: 6000 }),
+  hide: () => Toast.hide(),
 };
 
 function Note({ isWide, isVisible, text1, text2, hide, props: { tone, icon, onOpen } }) {

@@ -61,7 +61,7 @@ export function SplitBar({ parts, height = 12 }) {
 
 export const LegendRow = ({ colour: dot, label, value, note }) => (
   <Row gap={8} wrap style={{ rowGap: 0 }}>
-    <Row gap={8} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 90 }}>
+    <Row gap={8} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 'auto' }}>
       <Dot colour={dot} />
       <Text tone="secondary">{label}</Text>
     </Row>

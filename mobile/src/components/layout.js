@@ -1,6 +1,6 @@
 import { Children } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { fill, ruledAbove } from '../theme';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { fill, GUTTER, ruledAbove } from '../theme';
 
 const styles = StyleSheet.create({
   fill,
@@ -26,6 +26,18 @@ export const Row = ({ gap = 12, grow, wrap, spread, align, style, ...props }) =>
       align && { alignItems: align },
       style,
     ]}
+  />
+);
+
+/** Scrolls sideways, out to the edges of a phone. */
+export const Strip = (props) => (
+  <ScrollView
+    horizontal
+    showsHorizontalScrollIndicator={false}
+    keyboardShouldPersistTaps="handled"
+    style={{ flexGrow: 0, marginHorizontal: -GUTTER }}
+    contentContainerStyle={{ paddingHorizontal: GUTTER }}
+    {...props}
   />
 );
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 import { usePages } from '../hooks/reads';
-import { useIsWide } from '../hooks/useIsWide';
+import { useIsWide } from '../hooks/widths';
 import { useWording } from '../i18n/wording';
 import { ruledAbove } from '../theme';
 import { Pair } from './facts';
@@ -26,7 +26,7 @@ const chooseOnly =
   () =>
     options.length === 1 && onChoose(options[0]);
 
-function Options({ options, chosen, onChoose, onEndReached, emptyTitle, isStale }) {
+function Options({ options, chosen, onChoose, onEndReached, emptyTitle, emptyText, isStale }) {
   return (
     <FlatList
       data={options}
@@ -35,7 +35,7 @@ function Options({ options, chosen, onChoose, onEndReached, emptyTitle, isStale 
       initialNumToRender={15}
       onEndReached={onEndReached}
       style={isStale && { opacity: 0.5 }}
-      ListEmptyComponent={<Message icon="search-outline" title={emptyTitle} />}
+      ListEmptyComponent={<Message icon="search-outline" title={emptyTitle} text={emptyText} />}
       renderItem={({ item, index }) => (
         <Tap onPress={() => onChoose(item)} style={index > 0 && ruledAbove}>
           <Row style={{ minHeight: 52, paddingVertical: 6 }}>
@@ -48,14 +48,14 @@ function Options({ options, chosen, onChoose, onEndReached, emptyTitle, isStale 
   );
 }
 
-/** Picks from `{ value, label, detail }` options that are all at hand. */
+/** Picks from `{ value, label, detail, keywords }` options that are all at hand. */
 export function OptionPicker({ title, options, onClose, ...choice }) {
   const { t } = useWording();
   const [q, setQ] = useState('');
   const isWide = useIsWide();
   const isLong = options.length > MOST_WITHOUT_SEARCH;
-  const matching = options.filter(({ label, detail = '' }) =>
-    plain(`${label} ${detail}`).includes(plain(q.trim())),
+  const matching = options.filter(({ label, detail, keywords }) =>
+    plain([label, detail, keywords].join(' ')).includes(plain(q.trim())),
   );
   return (
     <Sheet title={title} onClose={onClose} isTall={isLong}>
@@ -92,6 +92,7 @@ export function RecordPicker({ title, source, filters, noneLabel, onClose, child
           <Options
             options={[...none, ...found]}
             emptyTitle={wording.t(q ? 'list.noMatch' : 'list.nothingToPick')}
+            emptyText={!q && source.whenEmpty?.(wording)}
             isStale={query.isPlaceholderData}
             onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
             {...choice}

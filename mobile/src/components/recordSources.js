@@ -11,6 +11,7 @@ import { vessels } from '../services/vessels';
 export const recordSources = {
   company: {
     service: companies,
+    whenEmpty: ({ t }) => t('company.whoAdds'),
     describe: ({ name, country }, { locale }) => ({ label: name, detail: countryName(country, locale) }),
   },
   port: {

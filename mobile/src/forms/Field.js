@@ -41,10 +41,10 @@ export function useTappedField(props) {
 }
 
 /** Two fields beside each other where there is room. */
-export function FieldPair({ children }) {
+export function FieldPair({ isShort, children }) {
   const { width } = useWindowDimensions();
   return (
-    <Grid columns={width < 560 ? 1 : 2} gap={16}>
+    <Grid columns={width < (isShort ? 375 : 560) ? 1 : 2} gap={isShort ? 8 : 16}>
       {children}
     </Grid>
   );

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../components/Button';
 import { Column, Row } from '../components/layout';
 import { Failure, Skeleton } from '../components/Loaded';
 import { Text } from '../components/Text';
+import { toast } from '../components/Toasts';
 import { useRead } from '../hooks/reads';
-import { useIsWide } from '../hooks/useIsWide';
+import { useIsWide } from '../hooks/widths';
 import { useWording } from '../i18n/wording';
 import { Freshness } from '../shells/page';
 import { centred, colour, corner, GUTTER, lifted, ruledAbove, ruledBelow, SIDEBAR } from '../theme';
@@ -18,6 +20,8 @@ export function FormFrame({ title, subtitle, note, actions, scroller, children }
   const isWide = useIsWide();
   const { top, bottom } = useSafeAreaInsets();
   const inset = { paddingHorizontal: isWide ? 24 : GUTTER };
+  // On a phone, news of the step before would lie over the first field.
+  useEffect(() => void (!isWide && toast.hide()), [isWide]);
 
   // Keys pressed in a sheet above the form pass through here too, though the sheet is not inside it.
   const closeOnEscape = ({ key, target, currentTarget }) =>

@@ -38,7 +38,7 @@ function useLeaveGuard(isGuarded) {
 
 /**
  * The one form screen. `request(body, values)` describes its write. First, `check(values)` may give problems
- * that stop it, and then `ask(values)` a question to put. `submits` are its buttons, each with the `fields` it
+ * that stop it, and then `ask(values)` questions to put. `submits` are its buttons, each with the `fields` it
  * adds. Once saved it closes, or `opens` the new record's screen. `children` may be a function of the present
  * values and `{ set }`.
  */

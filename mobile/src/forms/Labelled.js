@@ -2,7 +2,7 @@ import { Column } from '../components/layout';
 import { Text } from '../components/Text';
 import { useWording } from '../i18n/wording';
 
-/** A control with its label above and, below, its error or else its hint. */
+/** A control with its label above and, below, its error or else its hints. */
 export function Labelled({ ref, label, optional, error, hint, hintTone = 'muted', children }) {
   const { t } = useWording();
   return (
@@ -17,11 +17,14 @@ export function Labelled({ ref, label, optional, error, hint, hintTone = 'muted'
           {error}
         </Text>
       ) : (
-        Boolean(hint) && (
-          <Text kind="small" tone={hintTone}>
-            {hint}
-          </Text>
-        )
+        [hint]
+          .flat()
+          .filter(Boolean)
+          .map((line, index) => (
+            <Text key={line} kind="small" tone={hintTone} style={index > 0 && { marginTop: -4 }}>
+              {line}
+            </Text>
+          ))
       )}
     </Column>
   );

@@ -8,7 +8,7 @@ import { colour, corner, fill } from '../theme';
 import { FieldPair } from './Field';
 
 /** Rows that can be added and removed. `children(prefix)` gives a row's two fields. */
-export function RowsField({ name, blank, addLabel, fewest = 0, children }) {
+export function RowsField({ name, blank, addLabel, fewest = 0, isShort, children }) {
   const { t } = useWording();
   const { fields, append, remove } = useFieldArray({ name });
   const error = useFormState({ name }).errors[name];
@@ -25,7 +25,7 @@ export function RowsField({ name, blank, addLabel, fewest = 0, children }) {
           style={{ padding: 12, borderRadius: corner.control, backgroundColor: colour.canvas }}
         >
           <View style={fill}>
-            <FieldPair>{children(`${name}.${index}`)}</FieldPair>
+            <FieldPair isShort={isShort}>{children(`${name}.${index}`)}</FieldPair>
           </View>
           {fields.length > fewest && (
             <View style={{ marginTop: 24, marginRight: -8 }}>

@@ -15,6 +15,9 @@ const SIGNED_KEYBOARD = Platform.select({
   default: {},
 });
 
+// On a phone the same key is how people put the keyboard away.
+const SAVES_ON_ENTER = Platform.OS === 'web';
+
 function BoundInput({ field: { frame, ref, onBlur, onEnter, isInvalid }, hint = frame.hint, ...input }) {
   return (
     <Labelled {...frame} hint={hint}>
@@ -23,7 +26,7 @@ function BoundInput({ field: { frame, ref, onBlur, onEnter, isInvalid }, hint = 
         label={frame.label}
         isInvalid={isInvalid}
         onBlur={onBlur}
-        onSubmitEditing={input.multiline ? undefined : onEnter}
+        onSubmitEditing={SAVES_ON_ENTER && !input.multiline ? onEnter : undefined}
         {...input}
       />
     </Labelled>
@@ -87,7 +90,7 @@ export function ReadField({
       field={field}
       value={text}
       onChangeText={onChangeText}
-      hint={understanding || hint}
+      hint={[understanding, hint]}
       autoCorrect={false}
       autoComplete="off"
       {...input}

@@ -16,8 +16,9 @@ const changedFrom = (start, values) =>
 /**
  * A form's state and its saving. With a `record` it is an edit: only changed fields are sent, with the version
  * that it started from. If that is stale, the form moves on to the newer record and keeps what was typed.
+ * `suggested` changes are filled in from the start.
  */
-export function useSaving({ schema, values, record, request, check, ask, shownFields }) {
+export function useSaving({ schema, values, suggested, record, request, check, ask, shownFields }) {
   const wording = useWording();
   const { t, problemText, errorText } = wording;
   const write = useWrite();
@@ -28,7 +29,10 @@ export function useSaving({ schema, values, record, request, check, ask, shownFi
 
   // A field that cannot read what was typed holds `{ problem }` in place of a value.
   const wordIssue = (issue) => problemText(issue.input?.problem ?? problemOf(issue));
-  const form = useForm({ defaultValues: values, resolver: zodResolver(schema, { error: wordIssue }) });
+  const form = useForm({
+    defaultValues: { ...values, ...suggested },
+    resolver: zodResolver(schema, { error: wordIssue }),
+  });
   const { isDirty, isSubmitting } = form.formState;
 
   const moveOn = useEffectEvent(() => {
@@ -62,8 +66,8 @@ export function useSaving({ schema, values, record, request, check, ask, shownFi
       async (valid) => {
         const problems = check?.({ ...valid, ...extra }).filter(Boolean) ?? [];
         if (problems.length > 0) return showRefusal(describeRefusal({ problems }, wording));
-        const question = ask?.({ ...valid, ...extra });
-        if (question && !(await confirm(question))) return;
+        for (const question of [ask?.({ ...valid, ...extra })].flat())
+          if (question && !(await confirm(question))) return;
         const body = record ? { ...changedFrom(start.values, valid), version: start.record.version } : valid;
         await write(request({ ...body, ...extra }, valid), key).then(
           (saved) => setOutcome({ saved }),

@@ -1,6 +1,8 @@
 import { differences } from '@outturn/domain/edits';
+import { NOTHING } from '@outturn/domain/wording/formats';
 import { Text } from '../components/Text';
 import { useWording } from '../i18n/wording';
+import { dotted } from '../lib/dotted';
 
 // History keeps a linked record by name, under the label of the field that links it.
 const LABELS = {
@@ -11,6 +13,7 @@ const LABELS = {
   destPortName: 'destPortId',
   companyName: 'companyId',
   cargoReference: 'cargoId',
+  fileName: 'file',
 };
 const GROUPS = {
   status: ['batchStatus', 'invoiceStatus', 'vesselStatus', 'contractStatus'],
@@ -24,12 +27,12 @@ const GROUPS = {
 const labelKey = (field) => `field.${LABELS[field] ?? field}`;
 
 function valueText(field, value, { unit, currency }, { t, has, format }) {
-  if (value === null || value.length === 0) return t('common.none');
+  if (value === null || value.length === 0) return NOTHING;
   if (typeof value === 'boolean') return t(value ? 'common.yes' : 'common.no');
   if (field === 'lines')
-    return value.map(({ desc, amount }) => `${desc} ${format.number(amount)}`).join('; ');
+    return value.map(({ desc, amount }) => `\n${dotted(desc, format.amount(amount, currency))}`).join('');
   if (field === 'outputs')
-    return value.map(({ product, qty }) => `${product} ${format.quantity(qty, unit)}`).join('; ');
+    return value.map(({ product, qty }) => `\n${dotted(product, format.quantity(qty, unit))}`).join('');
   if (field === 'routePlan') return t('vessel.waypoints', { count: value.length });
   if (['total', 'paid'].includes(field)) return format.amount(value, currency);
   if (typeof value === 'number') return unit ? format.quantity(value, unit) : format.number(value);
@@ -45,10 +48,10 @@ export function Changes({ changes, record }) {
   return changes.map(({ field, from, to }) => (
     <Text key={field} kind="small">
       {wording.t('fieldMessage', {
-        field: wording.t(labelKey(field === 'fileName' ? 'file' : field)),
+        field: wording.t(labelKey(field)),
         message: '',
       })}
-      {from !== null && `${valueText(field, from, record, wording)} → `}
+      {from !== null && from.length !== 0 && `${valueText(field, from, record, wording)} → `}
       <Text kind="smallStrong">{valueText(field, to, record, wording)}</Text>
     </Text>
   ));

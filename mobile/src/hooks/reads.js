@@ -20,3 +20,15 @@ export const usePages = (request, options) =>
     ...when(request, options),
     select: itemsOf,
   });
+
+/** A record as the list that was read last has it. A falsy id finds nothing. */
+export function useListed(id) {
+  const { queryClient } = useAccount();
+  if (!id) return undefined;
+  return queryClient
+    .getQueryCache()
+    .findAll({ predicate: ({ state }) => Boolean(state.data?.pages) })
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .flatMap(({ state }) => itemsOf(state.data))
+    .find((item) => item.id === id);
+}

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { Button } from '../components/Button';
 import { useRead } from '../hooks/reads';
-import { useIsWide } from '../hooks/useIsWide';
+import { useIsWide } from '../hooks/widths';
 import { useWording } from '../i18n/wording';
 import { ports as portService } from '../services/ports';
 import { vessels } from '../services/vessels';

@@ -103,6 +103,8 @@ export function layOut({ vessels = [], ports = [], waypoints = [], chosenId }, v
 
   const marks = [...ships, ...pins].sort((a, b) => (b.id === chosenId) - (a.id === chosenId));
   const taken = [...marks];
+  const middle = (((view.west + view.east) / 2) * view.width) / (view.east - view.west);
+  const isWhole = ({ x, width }) => Math.abs(x - middle) < (view.width - width) / 2;
   for (const mark of marks) {
     mark.art.isChosen = mark.id === chosenId;
     if (mark.kind === 'crowd' || (marks.length > MOST_LABELLED && !mark.art.isChosen)) continue;
@@ -114,7 +116,8 @@ export function layOut({ vessels = [], ports = [], waypoints = [], chosenId }, v
       height: LABEL_HEIGHT,
     }));
     const place =
-      places.find((box) => !taken.some((other) => overlaps(box, other))) ?? (mark.art.isChosen && places[0]);
+      places.find((box) => isWhole(box) && !taken.some((other) => overlaps(box, other))) ??
+      (mark.art.isChosen && places[0]);
     if (!place) continue;
     taken.push(place);
     Object.assign(mark.art, { label: mark.name, isLabelAbove: place.side < 0 });

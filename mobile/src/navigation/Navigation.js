@@ -13,7 +13,7 @@ import { useUser } from '../account';
 import { Row } from '../components/layout';
 import { closeSheets } from '../components/Sheet';
 import { toast } from '../components/Toasts';
-import { useIsWide } from '../hooks/useIsWide';
+import { useIsWide } from '../hooks/widths';
 import { useWording } from '../i18n/wording';
 import { usePushes } from '../push/PushService';
 import { useRuntime } from '../runtime';

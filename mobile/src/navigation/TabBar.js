@@ -3,7 +3,7 @@ import { Icon } from '../components/Icon';
 import { Row } from '../components/layout';
 import { Tap } from '../components/Tap';
 import { Text } from '../components/Text';
-import { useIsWide } from '../hooks/useIsWide';
+import { useIsWide } from '../hooks/widths';
 import { centred, colour, ruledAbove } from '../theme';
 import { useAreas } from './useAreas';
 

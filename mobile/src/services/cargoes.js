@@ -12,6 +12,7 @@ export const documents = {
       ? write('cargo', cargoId, 'PATCH', `/documents/${id}`, body)
       : write('cargo', cargoId, 'POST', `/cargoes/${cargoId}/documents`, body),
   remove: ({ id, cargoId }) => write('cargo', cargoId, 'DELETE', `/documents/${id}`),
+  removeFile: ({ id, cargoId }) => write('cargo', cargoId, 'DELETE', `/documents/${id}/file`),
   download: ({ id }) => ({
     url: `/documents/${id}/file`,
     responseType: 'arraybuffer',

@@ -1,12 +1,11 @@
 import { useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Chip } from '../components/Chip';
-import { Row } from '../components/layout';
+import { Row, Strip } from '../components/layout';
 import { OptionPicker, RecordPicker } from '../components/pickers';
 import { useRead } from '../hooks/reads';
-import { useIsWide } from '../hooks/useIsWide';
+import { useIsWide } from '../hooks/widths';
 import { useWording } from '../i18n/wording';
-import { GUTTER } from '../theme';
 
 export function MenuChip({ menu: { label, options, source }, value = null, onChange }) {
   const wording = useWording();
@@ -78,17 +77,9 @@ export function FilterBar({ presets = [], menus = [], chosen, onChange }) {
   );
   if (isWide) return chips;
   return (
-    <ScrollView
-      key={chosen.openedAt}
-      ref={scroller}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={{ flexGrow: 0, marginHorizontal: -GUTTER }}
-      contentContainerStyle={{ paddingHorizontal: GUTTER }}
-    >
+    <Strip key={chosen.openedAt} ref={scroller}>
       {chips}
-    </ScrollView>
+    </Strip>
   );
 }
 

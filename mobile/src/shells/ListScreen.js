@@ -4,12 +4,12 @@ import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
-import { Column } from '../components/layout';
+import { Column, Grid } from '../components/layout';
 import { Failure, Skeleton } from '../components/Loaded';
 import { Message } from '../components/Message';
 import { SearchBox } from '../components/SearchBox';
 import { usePages } from '../hooks/reads';
-import { useIsWide } from '../hooks/useIsWide';
+import { useFitsTable, useIsRoomy, useIsWide } from '../hooks/widths';
 import { useWording } from '../i18n/wording';
 import { useFilters } from '../stores/filters';
 import { colour } from '../theme';
@@ -20,10 +20,20 @@ import { TableHead, TableRow } from './table';
 
 const NO_ROWS = [];
 
+/** Puts items two to a row, starting afresh after each divider. */
+function inPairs(items) {
+  const rows = [];
+  for (const item of items) {
+    if (!item.divider && rows.at(-1)?.pair?.length === 1) rows.at(-1).pair.push(item);
+    else rows.push(item.divider ? item : { id: item.id, pair: [item] });
+  }
+  return rows;
+}
+
 /**
  * The one list screen: search, filters, paging, and its loading, empty and failed states.
  *
- * An item shows as `columns` on a wide screen and in a card with `Summary` on a phone, or always as `Item`.
+ * An item shows as `columns` where there is room and otherwise in a card with `Summary`, or always as `Item`.
  * `arrange(items)` may put `{ id, divider }` rows between them. `name` is where its filters are kept, and
  * `opens` is an item's screen.
  */
@@ -57,19 +67,23 @@ export function ListScreen({
     { keepsPrevious: true },
   );
 
-  const isTable = isWide && Boolean(columns);
+  const isTable = useFitsTable() && Boolean(columns);
+  const isPaired = useIsRoomy() && !isTable && !Item;
   const shownColumns = columns?.filter(Boolean);
-  const rows = query.data ? (arrange?.(query.data) ?? query.data) : NO_ROWS;
+  const items = query.data ? (arrange?.(query.data) ?? query.data) : NO_ROWS;
+  const rows = isPaired ? inPairs(items) : items;
+
+  const renderCard = (item, place) => (
+    <Card key={place} onPress={() => onOpen(item)} style={{ flexGrow: 1, marginBottom: 12, gap: 10 }}>
+      <Summary item={item} />
+    </Card>
+  );
 
   function renderRow(item, index) {
     if (item.divider) return item.divider;
     if (Item) return <Item item={item} />;
-    if (!isTable)
-      return (
-        <Card onPress={() => onOpen(item)} style={{ marginBottom: 12, gap: 10 }}>
-          <Summary item={item} />
-        </Card>
-      );
+    if (item.pair) return <Grid columns={2}>{item.pair.map(renderCard)}</Grid>;
+    if (!isTable) return renderCard(item);
     const isEdge = (neighbour) => !neighbour || Boolean(neighbour.divider);
     return (
       <>

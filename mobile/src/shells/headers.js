@@ -5,7 +5,7 @@ import { useUser } from '../account';
 import { Button } from '../components/Button';
 import { Column, Row } from '../components/layout';
 import { Text } from '../components/Text';
-import { useIsWide } from '../hooks/useIsWide';
+import { useIsWide } from '../hooks/widths';
 import { useWording } from '../i18n/wording';
 import { AREAS } from '../navigation/areas';
 import { colour, ruledBelow, TARGET } from '../theme';
@@ -58,7 +58,13 @@ export function RecordHeader({ title, subtitle, children }) {
   const { top } = useSafeAreaInsets();
   const align = isWide ? 'left' : 'center';
   return (
-    <Row gap={8} style={[styles.bar, { paddingTop: top + 6, paddingHorizontal: isWide ? 20 : 6 }]}>
+    <Row
+      gap={8}
+      style={[
+        styles.bar,
+        { paddingTop: top + 6, paddingLeft: isWide ? 20 : 6, paddingRight: isWide ? 32 : 6 },
+      ]}
+    >
       <Back />
       <Column grow gap={0}>
         <Text kind="heading" role="heading" align={align} numberOfLines={1}>

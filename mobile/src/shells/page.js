@@ -5,7 +5,7 @@ import { Button } from '../components/Button';
 import { Icon } from '../components/Icon';
 import { Column, Row } from '../components/layout';
 import { Text } from '../components/Text';
-import { useIsWide } from '../hooks/useIsWide';
+import { useIsRoomy, useIsWide } from '../hooks/widths';
 import { useWording } from '../i18n/wording';
 import { dotted } from '../lib/dotted';
 import { OfflineBanner } from '../offline/OfflineBanner';
@@ -17,7 +17,7 @@ export function usePageFrame() {
   const isWide = useIsWide();
   return {
     width: '100%',
-    maxWidth: isWide ? 1400 : 800,
+    maxWidth: 1400,
     alignSelf: 'center',
     paddingHorizontal: isWide ? 2 * GUTTER : GUTTER,
   };
@@ -64,9 +64,9 @@ export function PageScroll({ onRefresh, children }) {
   );
 }
 
-/** Side by side on a wide screen. On a phone: `main`, `side`, then what comes `after` both. */
+/** Side by side where there is room. On a phone: `main`, `side`, then what comes `after` both. */
 export function TwoColumns({ main, side, after }) {
-  if (!useIsWide())
+  if (!useIsRoomy())
     return (
       <Column>
         {main}

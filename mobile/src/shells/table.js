@@ -8,8 +8,11 @@ import { colour, corner, GUTTER } from '../theme';
 
 const Cells = ({ columns, children }) => (
   <Row gap={GUTTER}>
-    {columns.map((column) => (
-      <View key={column.title} style={{ flex: column.width ?? 1, minWidth: 0 }}>
+    {columns.map((column, index) => (
+      <View
+        key={column.title}
+        style={[{ flex: column.width ?? 1, minWidth: 0 }, columns[index - 1]?.align && styles.afterFigures]}
+      >
         {children(column)}
       </View>
     ))}
@@ -51,5 +54,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: corner.card,
     borderTopRightRadius: corner.card,
   },
+  afterFigures: { marginLeft: '1.5%' },
   last: { borderBottomLeftRadius: corner.card, borderBottomRightRadius: corner.card },
 });

@@ -59,6 +59,7 @@ export default {
     uploading: 'Uploading…',
     viewAll: 'View all',
     yes: 'Yes',
+    shareOf: '%{share} of %{whole}',
   },
   span: {
     days: '%{days} d',
@@ -100,6 +101,7 @@ export default {
     readAs: 'Read as %{value}',
     removeRow: 'Remove row %{number}',
     saved: 'Saved',
+    saveAnyway: 'Save anyway',
   },
   history: { title: 'History', empty: 'No changes yet', reason: 'Reason: %{reason}' },
   historyAction: {
@@ -161,15 +163,14 @@ export default {
     ownSettings: 'Your profile and settings',
     refresh: 'Refresh',
     underWay: 'Cargoes under way',
-    underWayNote: 'From loading to delivery',
+    underWayNote: 'Cargoes, from loading to delivery',
     utilisation: 'Tank utilisation',
     vesselsAtSea: 'Vessels at sea',
-    withinTolerance: '%{within} with an outturn within %{tolerance}',
+    withinTolerance: '%{within} of %{total} with an outturn within %{tolerance}',
   },
   cargo: {
     samePortsMessage: 'This cargo would load and discharge at the same port.',
     samePorts: 'The same port twice?',
-    vesselIdle: '%{vessel} is still marked idle, so nobody is warned if it stops reporting.',
     beyondTolerance: 'Received differs from loaded by more than %{tolerance}.',
     cancel: 'Cancel cargo',
     cancelMessage: 'A cancelled cargo cannot be reopened. Its reminders stop; its stock and invoices stay.',
@@ -210,6 +211,17 @@ export default {
     alsoMove: 'Also move the other cargoes on %{vessel}',
     newVessel: 'New vessel',
     customersRead: 'The customer of each of these cargoes will read this.',
+    loadTitle: '%{loaded} loaded?',
+    loadQuestion: 'The nomination is for %{nominated}. Check the figure before the customer sees it.',
+    useBooked: 'Use the %{qty} booked into tanks',
+    leftToDischarge: '%{left} to go',
+    earlyDelivery:
+      'That is before the cargo was marked “%{stage}”, on %{at}. The delivery date cannot be changed later.',
+  },
+  voyageLag: {
+    idle: '%{vessel} is still marked idle, so nobody is warned if it stops reporting.',
+    noEta: '%{vessel} has no ETA for %{port}, so the customer sees none.',
+    atSea: '%{vessel} is still marked as on its way to %{port}.',
   },
   quantity: { nominated: 'Nominated', loaded: 'Loaded', discharged: 'Discharged', received: 'Received' },
   stageAction: {
@@ -226,15 +238,21 @@ export default {
     blocksDelivery: 'Delivery waits for its file.',
     checklist: 'Documents required before delivery',
     deadlineHint: 'Counts from 00:00 at %{port}',
-    edit: 'Edit or remove',
+    edit: 'Edit or remove the document',
     empty: 'No documents yet',
     financeOnly: 'On file. Your finance team can open it',
     missing: 'Required, missing',
     new: 'Add document',
     remove: 'Remove document',
     upload: 'Upload',
+    removeFile: 'Remove the file',
   },
   fileSource: { camera: 'Take a photo', photos: 'Choose a photo', file: 'Choose a file' },
+  otherFile: {
+    camera: 'Replace with a new photo',
+    photos: 'Replace with a saved photo',
+    file: 'Replace with another file',
+  },
   tank: {
     available: 'Available',
     balance: 'Balance',
@@ -275,7 +293,7 @@ export default {
     balanceAfter: 'Balance %{balance}',
     correct: 'Correct movement',
     empty: 'No movements yet',
-    most: 'Use the most: %{qty}',
+    most: 'Use maximum: %{qty}',
     new: 'Record movement',
     reverseMessage: 'With no quantity, the movement is reversed and nothing takes its place.',
     reverseTitle: 'Reverse it entirely?',
@@ -297,7 +315,6 @@ export default {
     new: 'Add batch',
     noOutputs: 'No output reported yet',
     ofPlan: 'of the planned intake',
-    saveAnyway: 'Save anyway',
     search: 'Batch, cargo or grade',
     started: 'Started',
     unusualYield:
@@ -311,7 +328,8 @@ export default {
   batchAction: { start: 'Start', pause: 'Pause', resume: 'Resume', complete: 'Complete' },
   batchQuestion: {
     start: 'A batch that has started cannot return to scheduled.',
-    complete: 'The customer is told, and a completed batch cannot be reopened.',
+    complete:
+      'It took in %{intake} and gave %{output}. The customer is told, and a completed batch cannot be reopened.',
   },
   contract: {
     close: 'Close contract',
@@ -343,7 +361,12 @@ export default {
     paid: 'Paid',
     void: 'Void',
   },
-  ageing: { notDue: 'Not due', days1to30: '1–30 days', days31to60: '31–60 days', over60: 'Over 60 days' },
+  ageing: {
+    notDue: 'Not due',
+    days1to30: '1–30 days late',
+    days31to60: '31–60 days late',
+    over60: '61+ days late',
+  },
   invoice: {
     addLine: 'Add line',
     all: 'Invoices',
@@ -373,6 +396,7 @@ export default {
     void: 'Void invoice',
     voidMessage: 'It stays on record and counts in no total. Its number is never used again.',
     voidWhenUnpaid: 'To void it, reverse its payments first.',
+    draft: 'Draft invoice',
   },
   payment: {
     all: 'Payments',
@@ -381,7 +405,7 @@ export default {
     reverse: 'Reverse payment',
     reversed: 'Reversed',
     reverseMessage: 'The payment stays on record with its reversal, and the amount is outstanding again.',
-    theRest: 'Pay the rest',
+    theRest: 'Full amount',
   },
   alerts: {
     category: 'Category',
@@ -413,7 +437,6 @@ export default {
     addPosition: 'Add position',
     atSea: 'At sea',
     checkDigit: 'The check digit does not match. You can still save it.',
-    checkEta: 'This was the ETA for the previous destination',
     coordinates: 'Coordinates',
     delete: 'Delete vessel',
     edit: 'Edit vessel',
@@ -427,7 +450,7 @@ export default {
     new: 'Add vessel',
     noMilestones: 'No milestones yet',
     noPosition: 'No position yet',
-    past: 'Past voyage',
+    past: 'No cargo aboard',
     pasteHint: 'Or paste them: latitude and longitude, one waypoint a line.',
     pastHint: 'You have no cargo on this vessel now, so its position and voyage are not shown.',
     planRoute: 'Plan route',
@@ -441,6 +464,10 @@ export default {
     voyage: 'Voyage',
     waypoints: { one: '%{count} waypoint', other: '%{count} waypoints' },
     wholeVessel: 'None: the whole vessel',
+    etaNeedsPort: 'Cargoes show it only with a destination',
+    thisMilestone: 'this milestone',
+    sharedNoteTitle: 'A note for every customer aboard?',
+    sharedNote: 'It will be read by %{readers}. If it is about one cargo, go back and choose that cargo.',
   },
   vesselStatus: {
     laden_voyage: 'Laden voyage',
@@ -503,6 +530,7 @@ export default {
     vessels: { one: '%{count} vessel', other: '%{count} vessels' },
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
+    emptyForCustomer: 'A vessel appears here while it has a cargo of yours and reports its position.',
   },
   adminSection: { users: 'Users', companies: 'Companies', feedKeys: 'Feed keys' },
   admin: {
@@ -527,12 +555,15 @@ export default {
     searchUsers: 'Name, e-mail or company',
     shownOnce: 'Copy the key now. It is not shown again.',
     welcomeHint: 'They get a welcome e-mail.',
+    staffTitle: 'Is %{name} one of your own staff?',
+    staffMessage:
+      'This role sees every customer’s data. Someone who works for a customer needs a customer role.',
   },
   roleHint: {
     customer_viewer: 'Follows their own company’s operations, without changing anything.',
     customer_finance: 'Follows their own company’s operations, invoices and payments.',
     ops_staff: 'Runs cargoes, vessels, tanks and refining for every customer.',
-    finance_staff: 'Sees all operations, issues invoices and records payments.',
+    finance_staff: 'Sees every customer’s operations and invoices, issues invoices and records payments.',
     admin: 'Sees all operations, and manages companies, users and feed keys.',
   },
   company: {
@@ -542,6 +573,7 @@ export default {
     emptyHint: 'Add each customer here, then its users.',
     new: 'Add company',
     noUsers: 'No users yet',
+    whoAdds: 'An administrator adds customers.',
   },
   settings: {
     adminChanges: 'An administrator can change your e-mail address, role and company.',
@@ -561,7 +593,7 @@ export default {
     defaultName: 'Passkey of %{date}',
     explanation:
       'A passkey signs you in with your face, fingerprint or screen lock, with no passcode to wait for.',
-    notAdded: 'No passkey was added',
+    notAdded: 'No passkey was added. It needs face, fingerprint or screen lock to be set up.',
     notNow: 'Not now',
     notUsed: 'No passkey was used. Try again, or ask for a passcode.',
     offer: 'Sign in faster next time',

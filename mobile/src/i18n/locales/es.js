@@ -59,6 +59,7 @@ export default {
     uploading: 'Subiendo…',
     viewAll: 'Ver todo',
     yes: 'Sí',
+    shareOf: '%{share} de %{whole}',
   },
   span: {
     days: '%{days} d',
@@ -101,6 +102,7 @@ export default {
     readAs: 'Se lee como %{value}',
     removeRow: 'Quitar la fila %{number}',
     saved: 'Guardado',
+    saveAnyway: 'Guardar de todos modos',
   },
   history: { title: 'Historial', empty: 'Aún no hay cambios', reason: 'Motivo: %{reason}' },
   historyAction: {
@@ -162,15 +164,14 @@ export default {
     ownSettings: 'Su perfil y ajustes',
     refresh: 'Actualizar',
     underWay: 'Cargas en curso',
-    underWayNote: 'De la carga a la entrega',
+    underWayNote: 'Cargas, desde el embarque hasta la entrega',
     utilisation: 'Uso de tanques',
     vesselsAtSea: 'Buques en el mar',
-    withinTolerance: '%{within} con diferencia de hasta el %{tolerance}',
+    withinTolerance: '%{within} de %{total} con una diferencia de hasta %{tolerance}',
   },
   cargo: {
     samePortsMessage: 'Esta carga se embarcaría y se descargaría en el mismo puerto.',
     samePorts: '¿El mismo puerto dos veces?',
-    vesselIdle: '%{vessel} sigue marcado como inactivo: nadie recibirá aviso si deja de informar.',
     beyondTolerance: 'Lo recibido difiere de lo cargado en más del %{tolerance}.',
     cancel: 'Cancelar carga',
     cancelMessage:
@@ -212,6 +213,17 @@ export default {
     alsoMove: 'Trasladar también las otras cargas de %{vessel}',
     newVessel: 'Nuevo buque',
     customersRead: 'Lo leerá el cliente de cada una de estas cargas.',
+    loadTitle: '¿%{loaded} cargados?',
+    loadQuestion: 'La nominación es de %{nominated}. Revise la cifra antes de que la vea el cliente.',
+    useBooked: 'Usar los %{qty} registrados en tanques',
+    leftToDischarge: 'Faltan %{left}',
+    earlyDelivery:
+      'Es anterior a que la carga pasara a «%{stage}», el %{at}. La fecha de entrega no podrá cambiarse.',
+  },
+  voyageLag: {
+    idle: '%{vessel} sigue marcado como inactivo: nadie recibirá un aviso si deja de informar.',
+    noEta: '%{vessel} no tiene ETA para %{port}, así que el cliente no ve ninguna.',
+    atSea: '%{vessel} sigue marcado como en ruta a %{port}.',
   },
   quantity: { nominated: 'Nominado', loaded: 'Cargado', discharged: 'Descargado', received: 'Recibido' },
   stageAction: {
@@ -228,15 +240,21 @@ export default {
     blocksDelivery: 'La entrega espera a su archivo.',
     checklist: 'Documentos obligatorios antes de la entrega',
     deadlineHint: 'Cuenta desde las 00:00 en %{port}',
-    edit: 'Editar o eliminar',
+    edit: 'Editar o retirar el documento',
     empty: 'Aún no hay documentos',
     financeOnly: 'Archivado. Su equipo de finanzas puede abrirlo',
     missing: 'Obligatorio, falta',
     new: 'Añadir documento',
     remove: 'Eliminar documento',
     upload: 'Subir',
+    removeFile: 'Retirar el archivo',
   },
   fileSource: { camera: 'Hacer una foto', photos: 'Elegir una foto', file: 'Elegir un archivo' },
+  otherFile: {
+    camera: 'Sustituir por una foto nueva',
+    photos: 'Sustituir por una foto guardada',
+    file: 'Sustituir por otro archivo',
+  },
   tank: {
     available: 'Disponible',
     balance: 'Saldo',
@@ -299,7 +317,6 @@ export default {
     new: 'Añadir lote',
     noOutputs: 'Aún no hay producción declarada',
     ofPlan: 'del crudo previsto',
-    saveAnyway: 'Guardar igualmente',
     search: 'Lote, carga o calidad',
     started: 'Inicio',
     unusualYield:
@@ -318,7 +335,8 @@ export default {
   batchAction: { start: 'Iniciar', pause: 'Pausar', resume: 'Reanudar', complete: 'Completar' },
   batchQuestion: {
     start: 'Un lote iniciado no puede volver a programado.',
-    complete: 'Se avisa al cliente, y un lote completado no se puede reabrir.',
+    complete:
+      'Procesó %{intake} y produjo %{output}. Se avisa al cliente, y un lote completado no puede reabrirse.',
   },
   contract: {
     close: 'Cerrar contrato',
@@ -352,9 +370,9 @@ export default {
   },
   ageing: {
     notDue: 'Sin vencer',
-    days1to30: '1–30 días',
-    days31to60: '31–60 días',
-    over60: 'Más de 60 días',
+    days1to30: '1–30 d de retraso',
+    days31to60: '31–60 d de retraso',
+    over60: '61+ d de retraso',
   },
   invoice: {
     addLine: 'Añadir línea',
@@ -385,6 +403,7 @@ export default {
     void: 'Anular factura',
     voidMessage: 'Queda registrada y no cuenta en ningún total. Su número no se vuelve a usar.',
     voidWhenUnpaid: 'Para anularla, revierta primero sus pagos.',
+    draft: 'Borrador de factura',
   },
   payment: {
     all: 'Pagos',
@@ -393,7 +412,7 @@ export default {
     reverse: 'Revertir pago',
     reversed: 'Revertido',
     reverseMessage: 'El pago queda registrado junto a su reversión, y el importe vuelve a estar pendiente.',
-    theRest: 'Pagar el resto',
+    theRest: 'Importe total',
   },
   alerts: {
     category: 'Categoría',
@@ -425,7 +444,6 @@ export default {
     addPosition: 'Añadir posición',
     atSea: 'En el mar',
     checkDigit: 'El dígito de control no cuadra. Aun así puede guardarlo.',
-    checkEta: 'Esta era la ETA del destino anterior',
     coordinates: 'Coordenadas',
     delete: 'Eliminar buque',
     edit: 'Editar buque',
@@ -435,24 +453,28 @@ export default {
     followersRead: 'Lo leerán todos los clientes con carga en este buque.',
     milestone: 'Hito',
     milestones: 'Hitos',
-    mmsiHint: 'Identifica las filas AIS sin número OMI.',
+    mmsiHint: 'Identifica las filas AIS sin número IMO.',
     new: 'Añadir buque',
     noMilestones: 'Aún no hay hitos',
     noPosition: 'Aún sin posición',
-    past: 'Viaje pasado',
+    past: 'Sin carga a bordo',
     pasteHint: 'O péguelos: latitud y longitud, un punto por línea.',
     pastHint: 'Ahora no tiene carga en este buque, por lo que no se muestran su posición ni su viaje.',
     planRoute: 'Trazar ruta',
     position: 'Posición',
     removeLast: 'Quitar el último',
     reported: 'Informó %{ago}',
-    search: 'Nombre, número OMI o tipo',
+    search: 'Nombre, número IMO o tipo',
     tapToPlan: 'Toque el mapa para añadir puntos.',
     toGo: 'Por recorrer',
     updateVoyage: 'Estado y ETA',
     voyage: 'Viaje',
     waypoints: { one: '%{count} punto de ruta', other: '%{count} puntos de ruta' },
     wholeVessel: 'Ninguna: todo el buque',
+    etaNeedsPort: 'Las cargas solo la muestran si hay un destino',
+    thisMilestone: 'este hito',
+    sharedNoteTitle: '¿Una nota para todos los clientes a bordo?',
+    sharedNote: 'La leerán %{readers}. Si trata de una sola carga, vuelva y elija esa carga.',
   },
   vesselStatus: {
     laden_voyage: 'Viaje con carga',
@@ -474,7 +496,7 @@ export default {
   feed: {
     chooseAnother: 'Elegir otro archivo',
     explanation:
-      'Elija un archivo CSV o JSON tal como lo entrega su proveedor de AIS, de hasta %{megabytes} MB. Necesita número OMI o MMSI, hora, latitud y longitud. Las horas son UTC salvo que indiquen otra cosa, e importarlo dos veces no cambia nada.',
+      'Elija un archivo CSV o JSON tal como lo entrega su proveedor de AIS, de hasta %{megabytes} MB. Necesita número IMO o MMSI, hora, latitud y longitud. Las horas son UTC salvo que indiquen otra cosa, e importarlo dos veces no cambia nada.',
     firstProblems: 'Primeras filas descartadas',
     line: 'Línea %{line}',
     rows: 'Filas',
@@ -515,6 +537,7 @@ export default {
     vessels: { one: '%{count} buque', other: '%{count} buques' },
     zoomIn: 'Acercar',
     zoomOut: 'Alejar',
+    emptyForCustomer: 'Un buque aparece aquí mientras lleva una carga suya e informa de su posición.',
   },
   adminSection: { users: 'Usuarios', companies: 'Empresas', feedKeys: 'Claves AIS' },
   admin: {
@@ -539,12 +562,15 @@ export default {
     searchUsers: 'Nombre, correo o empresa',
     shownOnce: 'Copie la clave ahora. No se vuelve a mostrar.',
     welcomeHint: 'Recibirá un correo de bienvenida.',
+    staffTitle: '¿%{name} es de su propio personal?',
+    staffMessage:
+      'Este rol ve los datos de todos los clientes. Quien trabaja para un cliente necesita un rol de cliente.',
   },
   roleHint: {
     customer_viewer: 'Sigue las operaciones de su empresa, sin cambiar nada.',
     customer_finance: 'Sigue las operaciones, facturas y pagos de su empresa.',
     ops_staff: 'Gestiona cargas, buques, tanques y refino de todos los clientes.',
-    finance_staff: 'Ve todas las operaciones, emite facturas y registra pagos.',
+    finance_staff: 'Ve las operaciones y facturas de todos los clientes, emite facturas y registra pagos.',
     admin: 'Ve todas las operaciones y gestiona empresas, usuarios y claves AIS.',
   },
   company: {
@@ -555,6 +581,7 @@ export default {
     emptyHint: 'Añada aquí cada cliente y, después, sus usuarios.',
     new: 'Añadir empresa',
     noUsers: 'Aún no hay usuarios',
+    whoAdds: 'Un administrador añade los clientes.',
   },
   settings: {
     adminChanges: 'Un administrador puede cambiar su correo, su rol y su empresa.',
@@ -574,7 +601,8 @@ export default {
     defaultName: 'Llave del %{date}',
     explanation:
       'Con una llave de acceso inicia sesión con su cara, su huella o el bloqueo de pantalla, sin esperar un código.',
-    notAdded: 'No se añadió ninguna llave',
+    notAdded:
+      'No se añadió ninguna llave. Requiere configurar el rostro, la huella o el bloqueo de pantalla.',
     notNow: 'Ahora no',
     notUsed: 'No se usó ninguna llave. Vuelva a intentarlo o pida un código.',
     offer: 'Entre más rápido la próxima vez',

@@ -4,7 +4,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 async function choose(type) {
   const { assets } = await getDocumentAsync({ type, base64: false });
   const file = assets?.[0].file;
-  return file && { name: file.name, size: file.size, part: file, content: async () => file };
+  return file && { name: file.name, size: file.size, part: file };
 }
 
 export const files = {

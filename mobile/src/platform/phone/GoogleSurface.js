@@ -1,4 +1,4 @@
-import { longitudeNear } from '@outturn/domain/geo/routes';
+import { lengthNm, longitudeNear } from '@outturn/domain/geo/routes';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker, Polyline } from 'react-native-maps';
@@ -8,6 +8,8 @@ import { colour } from '../../theme';
 
 const SETTLE_MS = 400;
 const METRES_PER_DEGREE = 111_000;
+const METRES_PER_NM = 1852;
+const MOST_DASH_UNITS = 3000;
 
 const STYLE = [
   { elementType: 'geometry', stylers: [{ color: colour.land }] },
@@ -22,18 +24,33 @@ const STYLE = [
 
 const toCoordinate = ([latitude, lon]) => ({ latitude, longitude: longitudeNear(lon, 0) });
 
+/** On iOS, Google measures dashes in metres on the ground and makes every one, also those out of view. */
+function dashPattern(dashes, points, { east, west, width }) {
+  const metres = Math.max(
+    (METRES_PER_DEGREE * (east - west)) / width,
+    (METRES_PER_NM * lengthNm(points)) / MOST_DASH_UNITS,
+  );
+  return dashes.map((length) => length * (Platform.OS === 'ios' ? metres : PixelRatio.get()));
+}
+
 /** Google draws a marker from a picture of its view. Taking it anew each frame is slow, so that stops once it is drawn. */
 function MarkLayer({ mark, onPress }) {
   const look = JSON.stringify(mark.art);
   const [drawn, setDrawn] = useState(null);
+  const marker = useRef(null);
   useEffect(() => {
-    const timer = setTimeout(() => setDrawn(look), SETTLE_MS);
+    const timer = setTimeout(() => {
+      // Android takes no new picture of a view that has kept its size.
+      marker.current?.redraw();
+      setDrawn(look);
+    }, SETTLE_MS);
     return () => clearTimeout(timer);
   }, [look]);
 
   const { label } = mark.art;
   return (
     <Marker
+      ref={marker}
       accessibilityLabel={mark.name}
       coordinate={toCoordinate([mark.lat, mark.lon])}
       anchor={{ x: 0.5, y: 0.5 }}
@@ -103,12 +120,6 @@ export function GoogleSurface({
     });
   }
 
-  // On iOS, Google measures dashes in metres on the ground.
-  const dashUnit =
-    Platform.OS === 'ios'
-      ? view && (METRES_PER_DEGREE * (view.east - view.west)) / view.width
-      : PixelRatio.get();
-
   return (
     <View style={[StyleSheet.absoluteFill, isStill && { pointerEvents: 'none' }]}>
       <MapView
@@ -136,7 +147,7 @@ export function GoogleSurface({
             strokeColor={strokeColor}
             strokeWidth={width}
             lineCap="butt"
-            lineDashPattern={dashUnit ? dashes?.map((length) => length * dashUnit) : undefined}
+            lineDashPattern={dashes && view?.width ? dashPattern(dashes, points, view) : undefined}
           />
         ))}
         {marks.map((mark) => (

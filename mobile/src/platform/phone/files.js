@@ -15,6 +15,7 @@ import { Linking, Platform } from 'react-native';
 const PHOTO = { mediaTypes: ['images'], quality: 0.9, preferredAssetRepresentationMode: 'compatible' };
 
 const GRANT_READ = 1;
+const OPENED = 'documents';
 
 function toFile({ assets }) {
   if (!assets) return null;
@@ -23,7 +24,6 @@ function toFile({ assets }) {
     name,
     size,
     part: { uri, name, type: mimeType ?? 'application/octet-stream' },
-    content: () => new File(uri).arrayBuffer(),
   };
 }
 
@@ -35,11 +35,14 @@ async function takePhoto() {
   return null;
 }
 
-const openedFiles = () => new Directory(Paths.cache, 'documents');
-
-export function removeOpenedFiles() {
-  if (openedFiles().exists) openedFiles().delete();
+function clearedFolder(name) {
+  const folder = new Directory(Paths.cache, name);
+  if (folder.exists) folder.delete();
+  return folder;
 }
+
+/** The pickers too keep a copy of each file. */
+export const removeCachedFiles = () => [OPENED, 'DocumentPicker', 'ImagePicker'].forEach(clearedFolder);
 
 export const files = {
   documentSources: {
@@ -51,8 +54,7 @@ export const files = {
 
   async open({ fileName, fileType }, download) {
     const bytes = new Uint8Array(await download());
-    removeOpenedFiles();
-    const file = new File(openedFiles(), fileName.replace(/[^\w.-]+/g, '_'));
+    const file = new File(clearedFolder(OPENED), fileName.replace(/[^\w.-]+/g, '_'));
     file.create({ intermediates: true });
     file.write(bytes);
     const share = () => shareAsync(file.uri, { mimeType: fileType, dialogTitle: fileName });

@@ -5,8 +5,9 @@ import { JetBrainsMono_500Medium as Figures } from '@expo-google-fonts/jetbrains
 import * as SecureStore from 'expo-secure-store';
 import { Linking, Platform } from 'react-native';
 import * as passkeys from 'react-native-passkeys';
+import { ActionSheet } from './ActionSheet';
 import { DateInput } from './DateInput';
-import { files, removeOpenedFiles } from './files';
+import { files, removeCachedFiles } from './files';
 import { GoogleSurface } from './GoogleSurface';
 
 const REFRESH_TOKEN = 'outturn.refreshToken';
@@ -24,6 +25,7 @@ export const phone = {
   // Google's map crashes the app when it has no key.
   MapSurface: googleKey ? GoogleSurface : null,
   DateInput,
+  Menu: Platform.select({ ios: ActionSheet }),
   files,
   passkeys,
   vault: {
@@ -31,7 +33,7 @@ export const phone = {
     keep: (token) => SecureStore.setItemAsync(REFRESH_TOKEN, token, KEYCHAIN),
     clear: () => SecureStore.deleteItemAsync(REFRESH_TOKEN, KEYCHAIN),
   },
-  afterSignOut: removeOpenedFiles,
+  afterSignOut: removeCachedFiles,
   onLink(listener) {
     const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
     return () => subscription.remove();

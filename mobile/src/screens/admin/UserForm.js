@@ -1,4 +1,4 @@
-import { isCustomer } from '@outturn/domain/access';
+import { CUSTOMER_ROLES, isCustomer } from '@outturn/domain/access';
 import { newUser } from '@outturn/domain/people/schemas';
 import { ROLES } from '@outturn/domain/vocabulary';
 import { aboutRecord } from '../../forms/aboutRecord';
@@ -18,6 +18,15 @@ export const UserForm = aboutRecord(users.one, function User({ record: user, par
       record={user}
       values={pick(user, 'name email role companyId', companyId && { companyId, role: 'customer_viewer' })}
       request={(body) => users.save(user?.id, body)}
+      ask={({ name, role }) =>
+        role &&
+        role !== user?.role &&
+        !isCustomer({ role }) && {
+          title: t('admin.staffTitle', { name }),
+          message: t('admin.staffMessage'),
+          action: t('common.confirm'),
+        }
+      }
       opens={!user && 'User'}
     >
       {({ role }) => (
@@ -33,7 +42,7 @@ export const UserForm = aboutRecord(users.one, function User({ record: user, par
           />
           <ChoiceField
             name="role"
-            options={optionsOf('role', ROLES)}
+            options={optionsOf('role', companyId ? CUSTOMER_ROLES : ROLES)}
             hint={role ? t(`roleHint.${role}`) : t('admin.needsRole')}
           />
           {isCustomer({ role }) && <CustomerField label={t('record.Company')} form="CompanyForm" />}

@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { useRead } from '../../hooks/reads';
-import { useIsWide } from '../../hooks/useIsWide';
+import { useIsRoomy } from '../../hooks/widths';
 import { useAction } from '../../hooks/writes';
 import { useWording } from '../../i18n/wording';
 import { alerts } from '../../services/alerts';
@@ -60,7 +60,7 @@ const Item = ({ item }) => (
 export function AlertsScreen({ navigation }) {
   const { t, optionsOf } = useWording();
   const { run, isBusy } = useAction();
-  const isWide = useIsWide();
+  const isRoomy = useIsRoomy();
   const hasUnread = useRead(alerts.unread()).data?.unread > 0;
 
   return (
@@ -71,8 +71,8 @@ export function AlertsScreen({ navigation }) {
         hasUnread && (
           <Button
             writes
-            kind={isWide ? 'outline' : 'link'}
             icon="checkmark-done"
+            iconOnly={!isRoomy}
             label={t('alerts.markAllRead')}
             isBusy={isBusy}
             onPress={() => run(alerts.markRead({ all: true }))}

@@ -39,7 +39,7 @@ function Nomination({ cargo, contract }) {
         loadPortId === dischargePortId && {
           title: t('cargo.samePorts'),
           message: t('cargo.samePortsMessage'),
-          action: t('batch.saveAnyway'),
+          action: t('form.saveAnyway'),
         }
       }
       opens={!cargo && 'Cargo'}

@@ -7,6 +7,7 @@ import { VoyageMap } from '../../maps/VoyageMap';
 import { cargoes } from '../../services/cargoes';
 import { DetailScreen } from '../../shells/DetailScreen';
 import { TwoColumns } from '../../shells/page';
+import { CargoSummary } from './CargoesScreen';
 import { DocumentsCard } from './DocumentsCard';
 import { BatchesCard, InvoicesCard, TanksCard } from './linkCards';
 import { NextStep } from './NextStep';
@@ -61,6 +62,7 @@ export function CargoScreen() {
         subtitle: cargo.companyName,
         isEditable: mayWrite && isOpen(cargo),
       })}
+      Summary={CargoSummary}
       Body={Body}
       Actions={mayWrite && NextStep}
     />

@@ -13,7 +13,7 @@ import { ListScreen } from '../../shells/ListScreen';
 import { SummaryHead } from '../../shells/SummaryHead';
 import { cargoTitle, keyDate, Route, StageTrack } from './cargoParts';
 
-function Summary({ item: cargo }) {
+export function CargoSummary({ item: cargo }) {
   const { t, format } = useWording();
   return (
     <>
@@ -61,7 +61,7 @@ export function CargoesScreen({ navigation }) {
         }
       }
       empty={{ icon: 'cube-outline', title: t('cargo.empty'), text: t('cargo.emptyHint') }}
-      Summary={Summary}
+      Summary={CargoSummary}
       columns={[
         {
           title: t('field.cargoId'),

@@ -6,14 +6,13 @@ import { Badge, Status } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Facts, Headline } from '../../components/facts';
 import { FormLink } from '../../components/FormLink';
-import { Row, Ruled } from '../../components/layout';
+import { Ruled } from '../../components/layout';
 import { LinkRow } from '../../components/LinkRow';
 import { Notice } from '../../components/Notice';
-import { useRead } from '../../hooks/reads';
 import { useNow } from '../../hooks/useNow';
 import { useWording } from '../../i18n/wording';
-import { vessels } from '../../services/vessels';
 import { etaLabel, StageTrack } from './cargoParts';
+import { VoyageReminder } from './VoyageReminder';
 
 function LaycanCountdown({ cargo: { laycanOpensAt, laycanClosesAt } }) {
   const { t } = useWording();
@@ -25,20 +24,6 @@ function LaycanCountdown({ cargo: { laycanOpensAt, laycanClosesAt } }) {
   return <Badge tone="red" label={t('cargo.laycanMissed')} />;
 }
 
-/** An idle vessel raises no alert when it falls silent, so a cargo should not sail on one. */
-function IdleVessel({ id }) {
-  const { t } = useWording();
-  const vessel = useRead(vessels.one(id)).data;
-  if (vessel?.status !== 'idle') return null;
-  return (
-    <Notice tone="amber" text={t('cargo.vesselIdle', { vessel: vessel.name })}>
-      <Row>
-        <FormLink to="VoyageForm" params={{ id }} label={t('vessel.updateVoyage')} />
-      </Row>
-    </Notice>
-  );
-}
-
 export function OverviewCard({ cargo }) {
   const { t, format } = useWording();
   const navigation = useNavigation();
@@ -48,7 +33,7 @@ export function OverviewCard({ cargo }) {
     <Card label={t(`product.${cargo.product}`)} aside={<Status of="stage" value={cargo.stage} />}>
       <Headline figure={format.quantity(latestQty(cargo), cargo.unit)} caption={cargo.grade} />
       <StageTrack stage={cargo.stage} />
-      {mayReplace && cargo.stage === 'in_transit' && <IdleVessel id={cargo.vesselId} />}
+      {mayReplace && <VoyageReminder cargo={cargo} />}
       {cargo.cancelReason && <Notice tone="red" text={t('history.reason', { reason: cargo.cancelReason })} />}
       <Facts
         facts={[

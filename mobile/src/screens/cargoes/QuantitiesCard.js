@@ -1,4 +1,4 @@
-import { TOLERANCE, variance } from '@outturn/domain/cargoes/quantities';
+import { measurementsOf, TOLERANCE } from '@outturn/domain/cargoes/quantities';
 import { isOpen } from '@outturn/domain/cargoes/stages';
 import { LabelledBar } from '../../components/bars';
 import { Card } from '../../components/Card';
@@ -30,14 +30,7 @@ export function OutturnNotice({ outturn, unit }) {
 
 export function QuantitiesCard({ cargo }) {
   const { t, format } = useWording();
-  const { nominatedQty, loadedQty, receivedQty, unit } = cargo;
-  const dischargedQty = cargo.dischargedQty || null;
-  const steps = [
-    ['nominated', nominatedQty],
-    ['loaded', loadedQty, nominatedQty],
-    ['discharged', dischargedQty, loadedQty],
-    ['received', receivedQty, dischargedQty ?? loadedQty],
-  ];
+  const { unit } = cargo;
 
   return (
     <Card
@@ -52,17 +45,21 @@ export function QuantitiesCard({ cargo }) {
       }
     >
       <Ruled>
-        {steps.map(([step, qty, before]) => (
+        {measurementsOf(cargo).map(({ step, qty, variance, left }) => (
           <ValueRow
             key={step}
             kind="digits"
             label={t(`quantity.${step}`)}
             value={format.quantity(qty, unit)}
-            note={varianceText(variance(before, qty), unit, format)}
+            note={
+              left
+                ? t('cargo.leftToDischarge', { left: { qty: left, unit } })
+                : varianceText(variance, unit, format)
+            }
           />
         ))}
       </Ruled>
-      {(isOpen(cargo) || dischargedQty) && (
+      {(cargo.dischargedQty > 0 || (isOpen(cargo) && cargo.loadedQty > 0)) && (
         <LabelledBar
           label={t('cargo.dischargeProgress')}
           figure={format.percent(cargo.dischargeProgress)}

@@ -17,7 +17,7 @@ import { useSideName } from '../finance/invoiceParts';
 /** The records of one kind that belong to a cargo, and the way to start another, already filled in. */
 function LinkCard({ cargo, label, request, add, emptyText, row }) {
   return (
-    <Card label={label} aside={<FormLink {...add} params={{ cargoId: cargo.id }} />}>
+    <Card label={label} aside={add && <FormLink {...add} params={{ cargoId: cargo.id }} />}>
       <ShortList query={usePages(request)} emptyText={emptyText}>
         {(items) => <Ruled>{items.map(row)}</Ruled>}
       </ShortList>
@@ -58,7 +58,7 @@ export function BatchesCard({ cargo }) {
       cargo={cargo}
       label={t('area.Refining')}
       request={batches.list({ cargoId: cargo.id })}
-      add={{ to: 'BatchForm', label: t('batch.new') }}
+      add={cargo.stage !== 'cancelled' && { to: 'BatchForm', label: t('batch.new') }}
       emptyText={t('batch.empty')}
       row={({ id, reference, status, crudeIntake, plannedIntake, unit }) => (
         <LinkRow

@@ -11,9 +11,11 @@ import { useWording } from '../../i18n/wording';
 import { pick } from '../../lib/pick';
 import { cargoes } from '../../services/cargoes';
 import { cargoTitle } from './cargoParts';
+import { DischargedField, LoadedField, loadQuestion } from './quantityFields';
 
 /** A form that changes a few `fields` of a cargo, and moves it to `stage` if one is given. */
-export function CargoStep({ cargo, title, fields, stage, ...form }) {
+export function CargoStep({ cargo, title, fields, stage, ask, ...form }) {
+  const { t } = useWording();
   return (
     <FormScreen
       title={title}
@@ -22,22 +24,11 @@ export function CargoStep({ cargo, title, fields, stage, ...form }) {
       record={cargo}
       values={pick(cargo, fields)}
       request={(body) => cargoes.save(cargo.id, body)}
+      ask={(values) => [loadQuestion(cargo, values, t), ask?.(values)].flat()}
       submits={
         stage && [{ label: title, kind: stage === 'cancelled' ? 'danger' : 'primary', fields: { stage } }]
       }
       {...form}
-    />
-  );
-}
-
-export function LoadedField({ cargo, ...field }) {
-  const { t } = useWording();
-  return (
-    <NumberField
-      name="loadedQty"
-      unit={cargo.unit}
-      hint={t('cargo.loadedHint', { nominated: { qty: cargo.nominatedQty, unit: cargo.unit } })}
-      {...field}
     />
   );
 }
@@ -76,13 +67,13 @@ export const QuantitiesForm = aboutRecord(cargoes.one, function Quantities({ rec
       title={t('cargo.quantities')}
       fields={`nominatedQty loadedQty dischargedQty reason${receivedQty ? ' receivedQty' : ''}`}
     >
-      {({ loadedQty, dischargedQty }) => {
+      {({ loadedQty, dischargedQty }, { set }) => {
         const progress = dischargeProgress({ loadedQty, dischargedQty: dischargedQty ?? 0 });
         return (
           <>
             {!isOpen(cargo) && <NumberField name="nominatedQty" unit={unit} />}
             <LoadedField cargo={cargo} />
-            <NumberField name="dischargedQty" unit={unit} hint={t('cargo.runningTotal')} selectTextOnFocus />
+            <DischargedField cargo={cargo} value={dischargedQty} onFill={set} />
             <LabelledBar
               label={t('cargo.dischargeProgress')}
               figure={format.percent(progress)}

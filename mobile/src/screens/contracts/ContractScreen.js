@@ -15,6 +15,7 @@ import { DetailScreen } from '../../shells/DetailScreen';
 import { ActionBar, TwoColumns } from '../../shells/page';
 import { CargoesCard } from '../cargoes/cargoParts';
 import { Lifted, periodOf } from './contractParts';
+import { ContractSummary } from './ContractsScreen';
 
 function Body({ record: contract }) {
   const { t, format } = useWording();
@@ -104,6 +105,7 @@ export function ContractScreen() {
         subtitle: contract.companyName,
         isEditable: mayWrite,
       })}
+      Summary={ContractSummary}
       Body={Body}
       Actions={mayWrite && Actions}
     />

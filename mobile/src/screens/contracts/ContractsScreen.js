@@ -11,7 +11,7 @@ import { ListScreen } from '../../shells/ListScreen';
 import { SummaryHead } from '../../shells/SummaryHead';
 import { Lifted, periodOf } from './contractParts';
 
-function Summary({ item: contract }) {
+export function ContractSummary({ item: contract }) {
   const { t, format } = useWording();
   return (
     <>
@@ -42,7 +42,7 @@ export function ContractsScreen({ navigation }) {
         }
       }
       empty={{ icon: 'document-text-outline', title: t('contract.empty'), text: t('contract.emptyHint') }}
-      Summary={Summary}
+      Summary={ContractSummary}
       columns={[
         {
           title: t('field.contractId'),

@@ -6,7 +6,7 @@ import { Failure, Skeleton } from '../../components/Loaded';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
 import { useRead } from '../../hooks/reads';
-import { useIsWide } from '../../hooks/useIsWide';
+import { useIsRoomy, useIsWide } from '../../hooks/widths';
 import { useWording } from '../../i18n/wording';
 import { useIsOnline } from '../../runtime';
 import { dashboard as dashboardRequest } from '../../services/dashboard';
@@ -22,7 +22,7 @@ const partOfDay = (hour) => (hour < 12 ? 'morning' : hour < 18 ? 'afternoon' : '
 
 function Overview({ dashboard }) {
   const { t } = useWording();
-  const isWide = useIsWide();
+  const [isWide, isRoomy] = [useIsWide(), useIsRoomy()];
   const { outstanding, underWay, alerts } = dashboard;
   const stages = (
     <Preview label={t('dashboard.byStage')} area="Cargoes">
@@ -40,7 +40,7 @@ function Overview({ dashboard }) {
       <TwoColumns
         main={
           <>
-            {!isWide && stages}
+            {!isRoomy && stages}
             <Preview
               label={t('dashboard.underWay')}
               area="Cargoes"
@@ -53,7 +53,7 @@ function Overview({ dashboard }) {
         }
         side={
           <>
-            {isWide && stages}
+            {isRoomy && stages}
             <Preview label={t('dashboard.newestAlerts')} area="Alerts" emptyText={t('alerts.empty')}>
               {alerts.length > 0 && (
                 <Ruled>

@@ -3,16 +3,19 @@ import { UNDER_WAY } from '@outturn/domain/cargoes/stages';
 import { PERFORMANCE_DAYS } from '@outturn/domain/dashboard';
 import { sum } from '@outturn/domain/numbers/exact';
 import { INVOICE_KINDS } from '@outturn/domain/vocabulary';
+import { useWindowDimensions } from 'react-native';
 import { Card } from '../../components/Card';
 import { Figure } from '../../components/facts';
 import { Icon } from '../../components/Icon';
 import { Column, Grid, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { useIsWide } from '../../hooks/useIsWide';
+import { useIsRoomy } from '../../hooks/widths';
 import { useWording } from '../../i18n/wording';
 import { AREAS } from '../../navigation/areas';
 import { useOpenArea } from '../../navigation/useAreas';
 import { useSideName } from '../finance/invoiceParts';
+
+const LONG_AMOUNT = 1e10;
 
 /** A figure that opens the list it counted. */
 function FigureCard({ label, area, filters, icon = AREAS[area].icon, figure, note, children }) {
@@ -20,7 +23,8 @@ function FigureCard({ label, area, filters, icon = AREAS[area].icon, figure, not
   const open = useOpenArea();
   return (
     <Card onPress={() => open(area, filters)} style={{ flexGrow: 1, gap: 6 }}>
-      <Row spread gap={4} align="flex-start">
+      {/* Room for a second line where labels may wrap, so that neighbouring figures stay level. */}
+      <Row spread gap={4} align="flex-start" style={useWindowDimensions().width < 375 && { minHeight: 32 }}>
         <Text kind="label" style={{ letterSpacing: 0.6 }}>
           {label}
         </Text>
@@ -56,7 +60,7 @@ function Utilisation({ storage }) {
         </Text>
         {others.map(({ utilisation, capacity, unit }) => (
           <Text key={unit} kind="small">
-            {t('common.partOf', { part: { ratio: utilisation }, whole: { qty: capacity, unit } })}
+            {t('common.shareOf', { share: { ratio: utilisation }, whole: { qty: capacity, unit } })}
           </Text>
         ))}
       </Column>
@@ -69,10 +73,11 @@ export function FigureCards({ dashboard }) {
   const { vesselsAtSea, cargoesByStage, storage, activeBatches, openContracts, deliveries } = dashboard;
   const withinTolerance = t('dashboard.withinTolerance', {
     within: deliveries.withinTolerance,
+    total: deliveries.total,
     tolerance: { ratio: TOLERANCE },
   });
   return (
-    <Grid columns={useIsWide() ? 3 : 2}>
+    <Grid columns={useIsRoomy() ? 3 : 2}>
       <FigureCard
         label={t('cargo.underWay')}
         area="Cargoes"
@@ -120,7 +125,7 @@ export function BalanceCards({ outstanding }) {
   const { t, format } = useWording();
   const sideName = useSideName();
   return (
-    <Grid columns={useIsWide() ? 2 : 1}>
+    <Grid columns={useIsRoomy() ? 2 : 1}>
       {INVOICE_KINDS.map((kind) => {
         const totals = outstanding.filter((total) => total.kind === kind);
         return (
@@ -134,14 +139,16 @@ export function BalanceCards({ outstanding }) {
           >
             {totals.length > 0
               ? totals.map(({ currency, outstanding: amount, overdue }) => (
-                  <Row key={currency} spread wrap style={{ rowGap: 0 }}>
-                    <Text kind="title">{format.money(amount, currency)}</Text>
+                  <Column key={currency} gap={0}>
+                    <Text kind={amount < LONG_AMOUNT ? 'title' : 'heading'}>
+                      {format.money(amount, currency)}
+                    </Text>
                     {overdue > 0 && (
                       <Text kind="smallStrong" tone="red">
                         {t('dashboard.overdue', { amount: format.amount(overdue, currency) })}
                       </Text>
                     )}
-                  </Row>
+                  </Column>
                 ))
               : null}
           </FigureCard>

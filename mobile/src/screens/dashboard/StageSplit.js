@@ -8,13 +8,12 @@ import { Text } from '../../components/Text';
 import { useWording } from '../../i18n/wording';
 import { useOpenArea } from '../../navigation/useAreas';
 import { STATUS_TONES } from '../../statusTones';
-import { colour, TARGET, tones } from '../../theme';
+import { colour, fill, TARGET, tones } from '../../theme';
 
 // These share their status colour with a neighbour.
 const SHADES = {
   vessel_assigned: `${tones.amber.solid}59`,
-  offshore_storage: `${tones.blue.solid}59`,
-  refining: colour.ink,
+  refining: `${tones.navy.solid}40`,
 };
 const colourOf = (stage) => SHADES[stage] ?? tones[STATUS_TONES.stage[stage]].solid;
 
@@ -25,15 +24,17 @@ export function StageSplit({ counts }) {
   return (
     <>
       <SplitBar parts={OPEN_STAGES.map((stage) => ({ value: counts[stage], colour: colourOf(stage) }))} />
-      <Grid columns={2} gap={0}>
+      <Grid columns={2} gap={20} rowGap={0}>
         {STAGES.map((stage) => (
           <Tap key={stage} onPress={() => open('Cargoes', { preset: stage })}>
-            <Row gap={6} style={{ minHeight: TARGET, paddingRight: 4 }}>
+            <Row gap={6} style={{ minHeight: TARGET }}>
               <Dot colour={counts[stage] ? colourOf(stage) : colour.rule} />
+              <Text tone="secondary" style={fill}>
+                {t(`stage.${stage}`)}
+              </Text>
               <Text kind="strong" tone={counts[stage] ? 'ink' : 'muted'} style={{ flexShrink: 0 }}>
                 {format.number(counts[stage])}
               </Text>
-              <Text tone="secondary">{t(`stage.${stage}`)}</Text>
             </Row>
           </Tap>
         ))}

@@ -9,7 +9,7 @@ import { Grid, Row, Ruled } from '../../components/layout';
 import { LinkRow } from '../../components/LinkRow';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
-import { useIsWide } from '../../hooks/useIsWide';
+import { useIsRoomy } from '../../hooks/widths';
 import { useWording } from '../../i18n/wording';
 import { useAreas, useOpenArea } from '../../navigation/useAreas';
 import { outlined } from '../../theme';
@@ -18,7 +18,7 @@ import { alertLook, useOpenAlert } from '../alerts/AlertRow';
 export function NeedsAttention({ items }) {
   const wording = useWording();
   const open = useOpenAlert(useNavigation().navigate);
-  const isWide = useIsWide();
+  const isRoomy = useIsRoomy();
   if (items.length === 0) return null;
   const rows = items.map((item, index) => {
     const { title, body } = alertText(item, wording);
@@ -28,7 +28,7 @@ export function NeedsAttention({ items }) {
   });
   return (
     <Card label={wording.t('dashboard.attention')}>
-      {isWide ? (
+      {isRoomy ? (
         <Grid columns={2} gap={32} rowGap={0} style={{ marginVertical: -8 }}>
           {rows}
         </Grid>
@@ -63,7 +63,7 @@ export function Shortcuts() {
     .filter(({ isTab }) => !isTab)
     .slice(0, 6);
   return (
-    <Grid columns={3}>
+    <Grid columns={useIsRoomy() ? 6 : 3}>
       {areas.map(({ name, icon, label }) => (
         <Tap
           key={name}

@@ -1,8 +1,9 @@
 import { INVOICE_KINDS, INVOICE_STATUSES } from '@outturn/domain/vocabulary';
+import { View } from 'react-native';
 import { useMay } from '../../account';
 import { Status } from '../../components/Badge';
 import { Pair } from '../../components/facts';
-import { Column, Row } from '../../components/layout';
+import { Row } from '../../components/layout';
 import { recordSources } from '../../components/recordSources';
 import { Segments } from '../../components/Segments';
 import { Text } from '../../components/Text';
@@ -18,7 +19,7 @@ import { Totals } from './Totals';
 
 const referenceOf = (invoice, t) => dotted(invoice.number ?? t('invoice.unnumbered'), invoice.cargoReference);
 
-function Summary({ item: invoice }) {
+export function InvoiceSummary({ item: invoice }) {
   const { t, format } = useWording();
   return (
     <>
@@ -51,14 +52,15 @@ export function FinanceScreen({ navigation }) {
       name="Finance"
       request={(filters) => invoices.list({ ...filters, kind })}
       above={
-        <Column gap={6} style={{ marginBottom: 10 }}>
+        <>
           <Segments
             options={INVOICE_KINDS.map((value) => ({ value, label: sideName(value) }))}
             chosen={kind}
             onChoose={(value) => choose({ kind: value })}
           />
           <Totals kind={kind} companyId={companyId} />
-        </Column>
+          <View style={{ height: 4 }} />
+        </>
       }
       searchHint={t(isStaff ? 'invoice.searchAll' : 'field.number')}
       menus={
@@ -72,7 +74,7 @@ export function FinanceScreen({ navigation }) {
         isStaff && { label: t('invoice.new'), onPress: () => navigation.navigate('InvoiceForm', { kind }) }
       }
       empty={{ icon: 'receipt-outline', title: t('invoice.empty'), text: t('invoice.emptyHint') }}
-      Summary={Summary}
+      Summary={InvoiceSummary}
       columns={[
         {
           title: t('record.Invoice'),

@@ -21,10 +21,11 @@ const USUAL_CURRENCIES = ['USD', 'EUR', 'GBP', 'JPY', 'SGD'];
 const BLANK_LINE = { desc: null, amount: null };
 
 const rank = ({ value }) => [...USUAL_CURRENCIES, value].indexOf(value);
-const CURRENCY_OPTIONS = CURRENCIES.map(({ code, name }) => ({
+const CURRENCY_OPTIONS = CURRENCIES.map(({ code, name, countries }) => ({
   value: code,
   label: code,
   detail: name,
+  keywords: countries.join(' '),
 })).sort((a, b) => rank(a) - rank(b));
 
 export const issueQuestion = ({ lines, currency }, t) => ({

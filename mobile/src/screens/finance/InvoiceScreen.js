@@ -17,6 +17,7 @@ import { dotted } from '../../lib/dotted';
 import { invoices } from '../../services/invoices';
 import { DetailScreen } from '../../shells/DetailScreen';
 import { ActionBar, TwoColumns } from '../../shells/page';
+import { InvoiceSummary } from './FinanceScreen';
 import { issueQuestion } from './InvoiceForm';
 import { PaidShare } from './invoiceParts';
 import { InvoiceSheet } from './InvoiceSheet';
@@ -168,6 +169,7 @@ export function InvoiceScreen() {
         subtitle: invoice.companyName,
         isEditable: mayWrite && invoice.status !== 'void',
       })}
+      Summary={InvoiceSummary}
       Body={Body}
       Actions={mayWrite && Actions}
     />

@@ -21,7 +21,7 @@ export function InvoiceSheet({ invoice }) {
   const facts = [
     [t('cargo.from'), from],
     [t('cargo.to'), to],
-    [t('invoiceStatus.issued'), format.instant(invoice.issuedAt)],
+    [t('invoiceStatus.issued'), format.date(invoice.issuedAt)],
     [t('field.dueDate'), format.date(invoice.dueDate)],
   ];
 
@@ -31,7 +31,9 @@ export function InvoiceSheet({ invoice }) {
       aside={<Status of="invoiceStatus" value={status} />}
       style={{ gap: 16 }}
     >
-      <Text kind="figure">{invoice.number ?? t('invoice.unnumbered')}</Text>
+      <Text kind="figure">
+        {invoice.number ?? t(status === 'draft' ? 'invoice.draft' : 'invoice.unnumbered')}
+      </Text>
       {invoice.daysOverdue > 0 && <Notice tone="red" text={lateness(invoice, t)} />}
       {status === 'draft' && <Notice text={t('invoice.draftHint')} />}
       {status === 'void' && <Notice text={t('history.reason', { reason: invoice.voidReason })} />}
@@ -58,7 +60,12 @@ export function InvoiceSheet({ invoice }) {
         <Column gap={0} style={{ ...HEAVY_RULE, marginBottom: -8 }}>
           <ValueRow kind="heading" label={t('field.total')} value={format.money(invoice.total, currency)} />
           {invoice.paid > 0 && (
-            <ValueRow kind="digits" label={t('field.paid')} value={format.money(invoice.paid, currency)} />
+            <ValueRow
+              kind="heading"
+              tone="secondary"
+              label={t('field.paid')}
+              value={format.money(invoice.paid, currency)}
+            />
           )}
           {invoice.paid > 0 && (
             <ValueRow

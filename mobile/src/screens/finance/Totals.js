@@ -1,14 +1,16 @@
 import { LegendRow, SplitBar } from '../../components/bars';
 import { Card } from '../../components/Card';
 import { Figure } from '../../components/facts';
-import { Column, Grid } from '../../components/layout';
+import { Column, Grid, Row, Strip } from '../../components/layout';
 import { Loaded } from '../../components/Loaded';
 import { Text } from '../../components/Text';
 import { useRead } from '../../hooks/reads';
-import { useIsWide } from '../../hooks/useIsWide';
+import { useFitsTable } from '../../hooks/widths';
 import { useWording } from '../../i18n/wording';
 import { invoices } from '../../services/invoices';
 import { colour, tones } from '../../theme';
+
+const STRIP_CARD = 264;
 
 const BAND_COLOURS = {
   notDue: colour.accent,
@@ -17,7 +19,7 @@ const BAND_COLOURS = {
   over60: tones.red.text,
 };
 
-function TotalCard({ total: { currency, outstanding, count, ageing } }) {
+function TotalCard({ total: { currency, outstanding, count, ageing }, width }) {
   const { t, format } = useWording();
   const bands = Object.entries(BAND_COLOURS)
     .map(([band, dot]) => ({ band, value: ageing[band], colour: dot }))
@@ -26,7 +28,7 @@ function TotalCard({ total: { currency, outstanding, count, ageing } }) {
     <Card
       label={t('invoice.outstandingIn', { currency })}
       aside={<Text kind="small">{t('invoice.count', { count })}</Text>}
-      style={{ flexGrow: 1, gap: 8 }}
+      style={{ flexGrow: 1, gap: 8, width }}
     >
       <Figure>{format.amount(outstanding, currency)}</Figure>
       <SplitBar parts={bands} height={8} />
@@ -47,7 +49,7 @@ function TotalCard({ total: { currency, outstanding, count, ageing } }) {
 /** What is outstanding on one side, for each currency. Currencies are never added together. */
 export function Totals({ kind, companyId }) {
   const { t } = useWording();
-  const isWide = useIsWide();
+  const fitsThree = useFitsTable();
   const query = useRead(invoices.totals({ companyId }));
   const totals = query.data?.items.filter((total) => total.kind === kind) ?? [];
   if (totals.length === 0)
@@ -56,11 +58,17 @@ export function Totals({ kind, companyId }) {
         <Loaded query={query}>{() => <Text tone="secondary">{t('invoice.nothingOutstanding')}</Text>}</Loaded>
       </Card>
     );
-  return (
-    <Grid columns={isWide ? 3 : 1}>
-      {totals.map((total) => (
-        <TotalCard key={total.currency} total={total} />
-      ))}
-    </Grid>
+
+  // Stacked, a few currencies would push the invoices off the screen.
+  const isStrip = !fitsThree && totals.length > 1;
+  const cards = totals.map((total) => (
+    <TotalCard key={total.currency} total={total} width={isStrip ? STRIP_CARD : undefined} />
+  ));
+  return isStrip ? (
+    <Strip tabIndex={0}>
+      <Row align="stretch">{cards}</Row>
+    </Strip>
+  ) : (
+    <Grid columns={fitsThree ? 3 : 1}>{cards}</Grid>
   );
 }

@@ -4,6 +4,7 @@ import {
   requestForegroundPermissionsAsync,
 } from 'expo-location';
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { Button } from '../../components/Button';
 import { toast } from '../../components/Toasts';
 import { useWording } from '../../i18n/wording';
@@ -16,7 +17,9 @@ export function CentreOnMe({ onLocated }) {
 
   useEffect(() => {
     getForegroundPermissionsAsync().then(
-      (permission) => setStatus(permission.status),
+      // Android also says "denied" once a permission given for one time only has run out.
+      (permission) =>
+        setStatus(Platform.OS === 'android' && permission.canAskAgain ? 'undetermined' : permission.status),
       () => setStatus('denied'),
     );
   }, []);

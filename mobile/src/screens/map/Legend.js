@@ -1,3 +1,4 @@
+import { AT_SEA } from '@outturn/domain/vessels/rules';
 import { VESSEL_STATUSES } from '@outturn/domain/vocabulary';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -19,7 +20,13 @@ export function Legend() {
   const entries = [
     ...VESSEL_STATUSES.map((status) => ({
       label: t(`vesselStatus.${status}`),
-      symbol: <VesselSymbol heading={45} tone={STATUS_TONES.vesselStatus[status]} size={18} />,
+      symbol: (
+        <VesselSymbol
+          heading={AT_SEA.includes(status) ? 45 : null}
+          tone={STATUS_TONES.vesselStatus[status]}
+          size={18}
+        />
+      ),
     })),
     { label: t('record.Port'), symbol: <PortSymbol /> },
     { label: t('map.track'), symbol: <Stroke stroke={colour.ink} /> },

@@ -1,12 +1,14 @@
 import { PRODUCTS, VESSEL_STATUSES } from '@outturn/domain/vocabulary';
 import { useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useMay } from '../../account';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/layout';
 import { Failure } from '../../components/Loaded';
 import { OptionPicker } from '../../components/pickers';
 import { Text } from '../../components/Text';
+import { useIsWide } from '../../hooks/widths';
 import { useWording } from '../../i18n/wording';
 import { Chart } from '../../maps/Chart';
 import { frameOf, pointOf } from '../../maps/scene';
@@ -29,6 +31,8 @@ const TOO_CLOSE_TO_PART = 0.2;
 export function MapScreen() {
   const { t, optionsOf } = useWording();
   const { MapSurface } = usePlatform();
+  const [isWide, { height }] = [useIsWide(), useWindowDimensions()];
+  const isStaff = useMay('readEveryCompany');
   const chart = useRef(null);
   const [filters, choose] = useFilters('Map');
   const { query, scene, place, showAll, showPoint, setFrame } = useFleetScene(filters);
@@ -79,7 +83,11 @@ export function MapScreen() {
       <Chart
         ref={chart}
         {...scene}
-        padding={CLEAR_OF_CONTROLS}
+        padding={
+          place
+            ? { ...CLEAR_OF_CONTROLS, ...(isWide ? { left: 440 } : { bottom: height * 0.45 }) }
+            : CLEAR_OF_CONTROLS
+        }
         onPressMark={onPressMark}
         onPressSea={closeSheet}
         style={[fill, ruledAbove]}
@@ -109,7 +117,15 @@ export function MapScreen() {
           )}
           {query.data && scene.vessels.length === 0 && (
             <Card>
-              <Text tone="secondary">{t(query.data.vessels.length > 0 ? 'list.noMatch' : 'map.empty')}</Text>
+              <Text tone="secondary">
+                {t(
+                  query.data.vessels.length > 0
+                    ? 'list.noMatch'
+                    : isStaff
+                      ? 'map.empty'
+                      : 'map.emptyForCustomer',
+                )}
+              </Text>
             </Card>
           )}
           {!place && (

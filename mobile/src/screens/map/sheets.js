@@ -1,14 +1,14 @@
 import { NOTHING } from '@outturn/domain/wording/formats';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Facts, Pair } from '../../components/facts';
 import { Row } from '../../components/layout';
 import { Loaded } from '../../components/Loaded';
 import { Text } from '../../components/Text';
 import { useRead } from '../../hooks/reads';
-import { useIsWide } from '../../hooks/useIsWide';
+import { useBackButton } from '../../hooks/useBackButton';
+import { useIsWide } from '../../hooks/widths';
 import { useWording } from '../../i18n/wording';
 import { countryName } from '../../lib/countries';
 import { ports } from '../../services/ports';
@@ -20,16 +20,7 @@ import { identityOf, PositionAge, VesselBadge } from '../vessels/vesselParts';
 /** Lies over the map without blocking it, so that another mark can be chosen at once. */
 function MapSheet({ title, subtitle, query, onClose, link, children }) {
   const { t } = useWording();
-  const hearsBack = useIsFocused() && Platform.OS === 'android';
-  useEffect(() => {
-    if (!hearsBack) return undefined;
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => listener.remove();
-  }, [hearsBack, onClose]);
-
+  useBackButton(onClose, useIsFocused());
   return (
     <View
       role="region"

@@ -1,3 +1,4 @@
+import { AT_SEA } from '@outturn/domain/vessels/rules';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useRead } from '../../hooks/reads';
 import { frameOf, pointOf, voyageLines } from '../../maps/scene';
@@ -37,7 +38,13 @@ export function useFleetScene({ status, product, chosen }) {
     );
   const showPoint = (point) => setFrame(frameOf([point], DEGREES_AROUND.place));
   const onFilters = useEffectEvent(showAll);
-  const onChosen = useEffectEvent(() => place && chosen.isFromElsewhere && showPoint(pointOf(place)));
+  const onChosen = useEffectEvent(() => {
+    if (!place || !chosen.isFromElsewhere) return;
+    // Around a vessel in mid-ocean there is only sea, so the end of its route is shown too.
+    const isAtSea = AT_SEA.includes(place.status);
+    const ahead = (isAtSea && place.routePlan?.slice(-1)) || [];
+    setFrame(frameOf([pointOf(place), ...ahead], DEGREES_AROUND[isAtSea ? 'fleet' : 'place']));
+  });
   const isLoaded = Boolean(fleet);
   useEffect(() => void onFilters(), [isLoaded, status, product]);
   useEffect(() => void onChosen(), [isLoaded, chosen]);

@@ -11,6 +11,7 @@ import { ports } from '../../services/ports';
 import { DetailScreen } from '../../shells/DetailScreen';
 import { TwoColumns } from '../../shells/page';
 import { PortFacts, VesselsDue } from './portParts';
+import { PortSummary } from './PortsScreen';
 
 function Body({ record: port }) {
   const { t } = useWording();
@@ -49,6 +50,7 @@ export function PortScreen() {
     <DetailScreen
       service={ports}
       heading={(port) => ({ title: port.name, subtitle: countryName(port.country, locale), isEditable })}
+      Summary={PortSummary}
       Body={Body}
     />
   );

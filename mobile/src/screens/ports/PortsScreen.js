@@ -8,7 +8,7 @@ import { ports } from '../../services/ports';
 import { ListScreen } from '../../shells/ListScreen';
 import { SummaryHead } from '../../shells/SummaryHead';
 
-function Summary({ item: { name, locode, country, berths, maxDraftM } }) {
+export function PortSummary({ item: { name, locode, country, berths, maxDraftM } }) {
   const { t, locale, format } = useWording();
   const facts = dotted(
     berths !== null && t('port.berths', { count: berths }),
@@ -37,7 +37,7 @@ export function PortsScreen({ navigation }) {
         useMay('writeOperations') && { label: t('port.new'), onPress: () => navigation.navigate('PortForm') }
       }
       empty={{ icon: 'location-outline', title: t('port.empty'), text: t('port.emptyHint') }}
-      Summary={Summary}
+      Summary={PortSummary}
       columns={[
         {
           title: t('record.Port'),

@@ -23,6 +23,9 @@ const figuresOf = ({ plannedIntake, crudeIntake, outputs }) =>
     outputs: outputs.filter(({ qty }) => qty),
   });
 
+/** A first batch usually takes the whole cargo. */
+const usualIntake = (cargo) => (cargo && !cargo.batchId ? latestQty(cargo) : null);
+
 function Figures({ batch, cargo }) {
   const { t, format } = useWording();
   const [unit, setUnit] = useState((batch ?? cargo)?.unit);
@@ -32,7 +35,7 @@ function Figures({ batch, cargo }) {
     hasUnusualYield({ ...values, unit }) && {
       title: `${t('batch.yield')} ${format.percent(figuresOf(values).yield)}`,
       message: t('batch.unusualYield'),
-      action: t('batch.saveAnyway'),
+      action: t('form.saveAnyway'),
     };
 
   return (
@@ -46,7 +49,7 @@ function Figures({ batch, cargo }) {
           ? pick(batch, 'plannedIntake crudeIntake outputs reason')
           : {
               cargoId: cargo?.id ?? null,
-              plannedIntake: cargo ? latestQty(cargo) : null,
+              plannedIntake: usualIntake(cargo),
               crudeIntake: 0,
               outputs: [],
             }
@@ -66,7 +69,7 @@ function Figures({ batch, cargo }) {
                 hint={t('batch.movesNoStock')}
                 onPick={(picked) => {
                   setUnit(picked.unit);
-                  if (!values.plannedIntake) set({ plannedIntake: latestQty(picked) });
+                  if (!values.plannedIntake) set({ plannedIntake: usualIntake(picked) });
                 }}
               />
             )}
@@ -74,7 +77,12 @@ function Figures({ batch, cargo }) {
               <NumberField name="plannedIntake" unit={unit} />
               <NumberField name="crudeIntake" unit={unit} hint={t('cargo.runningTotal')} selectTextOnFocus />
             </FieldPair>
-            <RowsField name="outputs" blank={{ product: null, qty: null }} addLabel={t('batch.addOutput')}>
+            <RowsField
+              isShort
+              name="outputs"
+              blank={{ product: null, qty: null }}
+              addLabel={t('batch.addOutput')}
+            >
               {(row) => [
                 <TextField key="product" name={`${row}.product`} />,
                 <NumberField key="qty" name={`${row}.qty`} unit={unit} />,

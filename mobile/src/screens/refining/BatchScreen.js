@@ -20,6 +20,7 @@ import { DetailScreen } from '../../shells/DetailScreen';
 import { ActionBar, TwoColumns } from '../../shells/page';
 import { STATUS_TONES } from '../../statusTones';
 import { shareColour } from '../../theme';
+import { BatchSummary } from './RefiningScreen';
 
 /** What can be done to a batch of each status, and the status that it leads to. */
 const STEPS = {
@@ -114,13 +115,16 @@ function Body({ record: batch }) {
   );
 }
 
-function Actions({ record: { id, version, reference, status: current } }) {
+function Actions({ record: { id, version, reference, status: current, crudeIntake, outputQty, unit } }) {
   const { t, has } = useWording();
   const { run, isBusy } = useAction();
   const questionFor = (step) =>
     has(`batchQuestion.${step}`) && {
       title: dotted(t(`batchAction.${step}`), reference),
-      message: t(`batchQuestion.${step}`),
+      message: t(`batchQuestion.${step}`, {
+        intake: { qty: crudeIntake, unit },
+        output: { qty: outputQty, unit },
+      }),
       action: t('common.confirm'),
     };
   return (
@@ -150,6 +154,7 @@ export const BatchScreen = () => (
   <DetailScreen
     service={batches}
     heading={(batch) => ({ title: batch.reference, subtitle: batch.companyName })}
+    Summary={BatchSummary}
     Body={Body}
     Actions={useMay('writeOperations') && Actions}
   />

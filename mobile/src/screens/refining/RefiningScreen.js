@@ -25,7 +25,7 @@ function Intake({ batch: { crudeIntake, plannedIntake, progress, unit, status } 
   );
 }
 
-function Summary({ item: batch }) {
+export function BatchSummary({ item: batch }) {
   const { t, format } = useWording();
   return (
     <>
@@ -59,7 +59,7 @@ export function RefiningScreen({ navigation }) {
         }
       }
       empty={{ icon: 'flame-outline', title: t('batch.empty'), text: t('batch.emptyHint') }}
-      Summary={Summary}
+      Summary={BatchSummary}
       columns={[
         {
           title: t('record.Batch'),

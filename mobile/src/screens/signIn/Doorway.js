@@ -4,16 +4,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../../components/layout';
 import { Wordmark } from '../../components/Mark';
 import { Text } from '../../components/Text';
-import { useIsWide } from '../../hooks/useIsWide';
+import { useIsWide } from '../../hooks/widths';
 import { useWording } from '../../i18n/wording';
 import { colour, corner } from '../../theme';
 import { HullArt } from './HullArt';
+
+const ROOM_FOR_ART = 640;
 
 /** The dark hero and white sheet around Sign-in and Access pending. */
 export function Doorway({ label, title, text, children }) {
   const { t } = useWording();
   const isWide = useIsWide();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const artWidth = isWide ? Math.min(width - 620, 900) : Math.min(width - 48, 460);
 
@@ -33,7 +35,7 @@ export function Doorway({ label, title, text, children }) {
           <Text kind="hero" tone="paper" style={isWide && styles.wideLine}>
             {t('signIn.line')}
           </Text>
-          <HullArt width={artWidth} height={artWidth * 0.31} />
+          {(isWide || height >= ROOM_FOR_ART) && <HullArt width={artWidth} height={artWidth * 0.31} />}
         </Column>
         <View style={[styles.sheet, isWide ? styles.beside : styles.rounded, { paddingBottom: bottom + 32 }]}>
           <Column gap={16} style={styles.form}>

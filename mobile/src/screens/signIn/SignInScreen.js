@@ -9,6 +9,7 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { toast } from '../../components/Toasts';
 import { Labelled } from '../../forms/Labelled';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useWording } from '../../i18n/wording';
 import { useRuntime, useSession } from '../../runtime';
 import { fill, lettering, ruledAbove } from '../../theme';
@@ -91,6 +92,7 @@ function PasscodeStep({ email, onBack }) {
   const { session } = useRuntime();
   const [passcode, setPasscode] = useState('');
   const { attempt, busy, errorOf } = useAttempt();
+  useBackButton(onBack);
 
   const signIn = attempt('passcode', (digits) => session.signIn({ email, passcode: digits }));
   const resend = attempt('resend', async () => {

@@ -5,6 +5,7 @@ import { fitProblem, mostThatFits, ownerOf, signedQty } from '@outturn/domain/ta
 import { withSpace } from '@outturn/domain/tanks/rules';
 import { newMovement } from '@outturn/domain/tanks/schemas';
 import { DIRECTIONS } from '@outturn/domain/vocabulary';
+import { useFormState } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
@@ -34,6 +35,7 @@ function useLeftOf(cargo, tank, direction) {
 
 function Preview({ tank, cargo, ownerId, movement, onFill }) {
   const { t, problemText } = useWording();
+  const { errors } = useFormState({ name: 'qty' });
   const stock = tank.owners.find(({ companyId }) => companyId === ownerId)?.stock ?? 0;
   const extremes = { highestLevel: tank.balance, lowestStock: stock, stock };
   const left = useLeftOf(cargo, tank, movement.direction);
@@ -42,7 +44,7 @@ function Preview({ tank, cargo, ownerId, movement, onFill }) {
 
   return (
     <Card
-      label={t('movement.afterwards')}
+      label={t(problem ? 'tank.level' : 'movement.afterwards')}
       aside={
         most > 0 && (
           <Button
@@ -53,11 +55,10 @@ function Preview({ tank, cargo, ownerId, movement, onFill }) {
         )
       }
     >
-      {problem ? (
-        <Notice tone="amber" text={problemText(problem)} />
-      ) : (
-        <Level tank={withSpace({ ...tank, balance: plus(tank.balance, signedQty(movement)) })} />
-      )}
+      <Level
+        tank={problem ? tank : withSpace({ ...tank, balance: plus(tank.balance, signedQty(movement)) })}
+      />
+      {problem && !errors.qty && <Notice tone="amber" text={problemText(problem)} />}
       {!problem && movement.qty > left && (
         <Notice
           tone="amber"

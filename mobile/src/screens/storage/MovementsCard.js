@@ -48,7 +48,13 @@ function MovementRow({ movement, tank }) {
         {mark && <Badge tone={corrected ? 'grey' : 'amber'} label={t(`movementMark.${mark}`)} />}
         {reason && <Text kind="small">{t('history.reason', { reason })}</Text>}
         {(cargoId || mayCorrect) && (
-          <Row gap={20} style={{ marginTop: -8, marginBottom: -12 }}>
+          <Row
+            style={{
+              marginTop: -8,
+              marginBottom: -12,
+              justifyContent: cargoId ? 'space-between' : 'flex-end',
+            }}
+          >
             {cargoId && (
               <Button
                 kind="link"
@@ -57,7 +63,13 @@ function MovementRow({ movement, tank }) {
               />
             )}
             {mayCorrect && (
-              <FormLink to="CorrectionForm" params={{ id }} label={t('common.correct')} of={quantity} />
+              <FormLink
+                icon="create-outline"
+                to="CorrectionForm"
+                params={{ id }}
+                label={t('common.correct')}
+                of={quantity}
+              />
             )}
           </Row>
         )}

@@ -25,7 +25,7 @@ function TerminalHeading({ name }) {
       <Text kind="small">
         {dotted(
           ...totals.map(({ utilisation, capacity, unit }) =>
-            t('common.partOf', { part: { ratio: utilisation }, whole: { qty: capacity, unit } }),
+            t('common.shareOf', { share: { ratio: utilisation }, whole: { qty: capacity, unit } }),
           ),
         )}
       </Text>
@@ -40,7 +40,7 @@ const byTerminal = (items) =>
       : [{ id: tank.terminalName, divider: <TerminalHeading name={tank.terminalName} /> }, tank],
   );
 
-function Summary({ item: tank }) {
+export function TankSummary({ item: tank }) {
   const { t } = useWording();
   return (
     <>
@@ -73,7 +73,7 @@ export function StorageScreen({ navigation }) {
       }
       empty={{ icon: 'server-outline', title: t('tank.empty'), text: t('tank.emptyHint') }}
       arrange={byTerminal}
-      Summary={Summary}
+      Summary={TankSummary}
       columns={[
         {
           title: t('record.Tank'),

@@ -18,6 +18,7 @@ import { shareColour } from '../../theme';
 import { LevelChart } from './LevelChart';
 import { MonthCard } from './MonthCard';
 import { MovementsCard } from './MovementsCard';
+import { TankSummary } from './StorageScreen';
 import { TankGauge } from './TankGauge';
 import { TankBadge } from './tankParts';
 
@@ -146,6 +147,7 @@ export function TankScreen() {
         subtitle: tank.terminalName,
         isEditable: mayWrite && !tank.retired,
       })}
+      Summary={TankSummary}
       Body={Body}
       Actions={mayWrite && Actions}
     />

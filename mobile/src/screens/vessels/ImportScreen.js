@@ -55,9 +55,7 @@ export function ImportScreen({ navigation }) {
       try {
         setOutcome({
           file: chosen,
-          report: await write(
-            vessels.importPositions(chosen.name, await chosen.content(), dateOrder, onProgress),
-          ),
+          report: await write(vessels.importPositions(chosen, dateOrder, onProgress)),
         });
       } catch (cause) {
         setOutcome({ file: chosen, error: cause });

@@ -1,7 +1,6 @@
 import { writePosition } from '@outturn/domain/geo/coordinates';
 import { NOTHING } from '@outturn/domain/wording/formats';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { useMay } from '../../account';
 import { Card } from '../../components/Card';
 import { DeleteButton } from '../../components/DeleteButton';
@@ -10,20 +9,17 @@ import { FormLink } from '../../components/FormLink';
 import { Ruled } from '../../components/layout';
 import { LinkRow } from '../../components/LinkRow';
 import { Notice } from '../../components/Notice';
-import { ShortList } from '../../components/ShortList';
-import { Text } from '../../components/Text';
-import { TimelineStep } from '../../components/Timeline';
 import { HistoryCard } from '../../history/HistoryCard';
-import { usePages } from '../../hooks/reads';
 import { useWording } from '../../i18n/wording';
-import { dotted } from '../../lib/dotted';
 import { isLocated } from '../../maps/scene';
 import { VoyageMap } from '../../maps/VoyageMap';
 import { vessels } from '../../services/vessels';
 import { DetailScreen } from '../../shells/DetailScreen';
 import { ActionBar, TwoColumns } from '../../shells/page';
 import { CargoesCard } from '../cargoes/cargoParts';
+import { MilestonesCard } from './MilestonesCard';
 import { identityOf, PositionAge, VesselBadge } from './vesselParts';
+import { VesselSummary } from './VesselsScreen';
 
 function VoyageCard({ vessel }) {
   const { t, format } = useWording();
@@ -76,32 +72,6 @@ function PositionCard({ vessel }) {
         />
         {vessel.mmsi && <ValueRow kind="digits" label={t('field.mmsi')} value={vessel.mmsi} />}
       </Ruled>
-    </Card>
-  );
-}
-
-function MilestonesCard({ vessel: { id } }) {
-  const { t, format } = useWording();
-  return (
-    <Card
-      label={t('vessel.milestones')}
-      aside={<FormLink to="MilestoneForm" params={{ id }} label={t('vessel.addMilestone')} />}
-    >
-      <ShortList query={usePages(vessels.milestones(id))} first={6} emptyText={t('vessel.noMilestones')}>
-        {(milestones) => (
-          <View>
-            {milestones.map(({ id: key, kind, cargoReference, note, at }, index) => (
-              <TimelineStep key={key} state="done" isLast={index === milestones.length - 1}>
-                <Text kind="strong">{t(`milestone.${kind}`)}</Text>
-                {note !== '' && <Text kind="small">{note}</Text>}
-                <Text kind="small" tone="muted">
-                  {dotted(format.instant(at), cargoReference)}
-                </Text>
-              </TimelineStep>
-            ))}
-          </View>
-        )}
-      </ShortList>
     </Card>
   );
 }
@@ -161,6 +131,7 @@ export function VesselScreen() {
     <DetailScreen
       service={vessels}
       heading={(vessel) => ({ title: vessel.name, subtitle: identityOf(vessel, t), isEditable: mayWrite })}
+      Summary={VesselSummary}
       Body={Body}
       Actions={mayWrite && Actions}
     />

@@ -7,7 +7,7 @@ import { Pair } from '../../components/facts';
 import { FormLink } from '../../components/FormLink';
 import { Row } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { useIsWide } from '../../hooks/useIsWide';
+import { useIsWide } from '../../hooks/widths';
 import { useWording } from '../../i18n/wording';
 import { dotted } from '../../lib/dotted';
 import { vessels } from '../../services/vessels';
@@ -17,7 +17,7 @@ import { SummaryHead } from '../../shells/SummaryHead';
 import { colour } from '../../theme';
 import { etaOf, identityOf, PositionAge, VesselBadge } from './vesselParts';
 
-function Summary({ item: vessel }) {
+export function VesselSummary({ item: vessel }) {
   const wording = useWording();
   return (
     <>
@@ -69,7 +69,7 @@ export function VesselsScreen({ navigation }) {
         }
       }
       empty={{ icon: 'boat-outline', title: t('vessel.empty'), text: t('vessel.emptyHint') }}
-      Summary={Summary}
+      Summary={VesselSummary}
       columns={[
         {
           title: t('field.vesselId'),

@@ -9,8 +9,11 @@ import { useWording } from '../../i18n/wording';
 import { pick } from '../../lib/pick';
 import { vessels } from '../../services/vessels';
 
-export const VoyageForm = aboutRecord(vessels.one, function Voyage({ record: vessel }) {
+export const VoyageForm = aboutRecord(vessels.one, function Voyage({ record: vessel, params }) {
   const { t, optionsOf } = useWording();
+  const suggested = pick(params, 'status destPortId', vessel);
+  // An ETA is for one port, and must not pass as that for the next.
+  const etaFor = (portId) => (vessel.destPortId && portId !== vessel.destPortId ? null : vessel.eta);
   return (
     <FormScreen
       title={t('vessel.updateVoyage')}
@@ -18,18 +21,19 @@ export const VoyageForm = aboutRecord(vessels.one, function Voyage({ record: ves
       schema={vesselEdit}
       record={vessel}
       values={pick(vessel, 'status destPortId eta reason')}
+      suggested={{ ...suggested, eta: etaFor(suggested.destPortId) }}
       request={(body) => vessels.save(vessel.id, body)}
     >
-      {({ eta, destPortId }) => (
+      {({ eta, destPortId }, { set }) => (
         <>
           <ChoiceField name="status" options={optionsOf('vesselStatus', VESSEL_STATUSES)} />
-          <RecordField optional name="destPortId" of="port" />
-          <DateField
+          <RecordField
             optional
-            withTime
-            name="eta"
-            hint={eta && eta === vessel.eta && destPortId !== vessel.destPortId && t('vessel.checkEta')}
+            name="destPortId"
+            of="port"
+            onPick={(port) => [null, vessel.eta].includes(eta) && set({ eta: etaFor(port?.id) })}
           />
+          <DateField optional withTime name="eta" hint={eta && !destPortId && t('vessel.etaNeedsPort')} />
           {eta !== vessel.eta && <ReasonField optional={!vessel.eta} hint={t('vessel.followersRead')} />}
         </>
       )}

@@ -1,3 +1,4 @@
+import { OPEN_STAGES } from '@outturn/domain/cargoes/stages';
 import { newMilestone, newPosition } from '@outturn/domain/vessels/schemas';
 import { MILESTONE_KINDS } from '@outturn/domain/vocabulary';
 import { aboutRecord } from '../../forms/aboutRecord';
@@ -6,8 +7,10 @@ import { WhenField } from '../../forms/dateFields';
 import { FieldPair } from '../../forms/Field';
 import { FormScreen } from '../../forms/FormScreen';
 import { CoordinateField, NumberField, TextField } from '../../forms/textFields';
+import { usePages } from '../../hooks/reads';
 import { useWording } from '../../i18n/wording';
 import { pick } from '../../lib/pick';
+import { cargoes } from '../../services/cargoes';
 import { vessels } from '../../services/vessels';
 
 export const PositionForm = aboutRecord(vessels.one, function Position({ record: { id, name } }) {
@@ -33,6 +36,16 @@ export const PositionForm = aboutRecord(vessels.one, function Position({ record:
 
 export const MilestoneForm = aboutRecord(vessels.one, function Milestone({ record: { id, name } }) {
   const { t, optionsOf } = useWording();
+  const aboard = usePages(cargoes.list({ vesselId: id, stage: OPEN_STAGES })).data ?? [];
+  const readers = [...new Set(aboard.map(({ companyName }) => companyName))];
+  const ask = ({ cargoId, note }) =>
+    note &&
+    !cargoId &&
+    readers.length > 1 && {
+      title: t('vessel.sharedNoteTitle'),
+      message: t('vessel.sharedNote', { readers }),
+      action: t('form.saveAnyway'),
+    };
   return (
     <FormScreen
       title={t('vessel.addMilestone')}
@@ -40,6 +53,7 @@ export const MilestoneForm = aboutRecord(vessels.one, function Milestone({ recor
       schema={newMilestone}
       values={pick(null, 'kind cargoId at note')}
       request={(body) => vessels.addMilestone(id, body)}
+      ask={ask}
     >
       {({ cargoId }) => (
         <>
