@@ -23,7 +23,16 @@ describeContract('cargoes', (w) => {
   it('finds a cargo by reference, grade, vessel or customer, and pages without gaps', async () => {
     const vessel = await w.make.vessel({ name: 'Grey Heron' });
     const cargo = await w.make.cargo({ companyId: w.b.id, grade: 'Murban 40%', vesselId: vessel.id });
-    for (const q of [cargo.reference.toLowerCase(), 'MURBAN', 'heron', 'birch', 'heron murban', '%']) {
+    for (const q of [
+      cargo.reference.toLowerCase(),
+      'MURBAN',
+      'heron',
+      'birch',
+      'heron murban',
+      'Gr',
+      'ot mu',
+      '%',
+    ]) {
       expect((await w.ops.items(`/cargoes?q=${encodeURIComponent(q)}`)).map(({ id }) => id)).toEqual([
         cargo.id,
       ]);
@@ -32,6 +41,14 @@ describeContract('cargoes', (w) => {
     expect([...first.items, ...(await w.ops.items(`/cargoes?cursor=${first.nextCursor}`))]).toEqual(
       await w.ops.items('/cargoes'),
     );
+  });
+
+  it('lists a cargo with the very figures and instants of its record', async () => {
+    const cargo = await w.make.cargoAt('at_terminal', { loadedQty: 999_999_999_999.999 });
+    const delivered = await edit(cargo, { stage: 'delivered', receivedQty: 999_999_999_999.998 });
+    const [listed] = await w.viewerA.items(`/cargoes?q=${cargo.reference}`);
+    expect(delivered).toMatchObject(listed);
+    expect(listed.receivedQty).toBe(999_999_999_999.998);
   });
 
   it('needs a vessel to be assigned one', async () => {

@@ -53,7 +53,7 @@ describeContract('people', (w) => {
     });
     const client = await w.signIn(user.email);
     expect((await refusalOf(w.admin.delete(`/companies/${company.id}`))).message).toBe(
-      'This cannot be deleted, because it is used in users. Deactivate it instead',
+      'This cannot be deleted, because it is linked to users. Deactivate it instead',
     );
     await client.get('/cargoes');
     await w.admin.patch(`/companies/${company.id}`, { active: false });

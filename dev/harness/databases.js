@@ -32,9 +32,9 @@ export async function createEmptyDatabase(name = `outturn_test_${randomBytes(6).
   return { name, url: urlOfDatabase(name), drop: () => dropDatabase(name) };
 }
 
-export async function createDatabase(name) {
+export async function createDatabase(name, migrations) {
   const database = await createEmptyDatabase(name);
-  await migrate(database.url).catch(async (error) => {
+  await migrate(database.url, migrations).catch(async (error) => {
     await database.drop();
     throw error;
   });

@@ -10,13 +10,15 @@ function portAhead(cargo, { destPortId }) {
   return destPortId === cargo.loadPortId && BEFORE_SAILING.includes(cargo.stage) ? cargo.loadPortName : null;
 }
 
-/** A cargo as lists give it. `voyage` holds its vessel's `eta` and `destPortId`. */
-export function cargoSummary({ voyage, ...cargo }) {
+/** Turns a row into a cargo as lists give it. The row's `voyage` holds its vessel's `eta` and `destPortId`. */
+export function cargoSummary(cargo) {
+  const { voyage } = cargo;
   const etaPortName = voyage?.eta ? portAhead(cargo, voyage) : null;
   return Object.assign(cargo, {
     dischargeProgress: dischargeProgress(cargo),
     eta: etaPortName && toInstant(voyage.eta),
     etaPortName,
+    voyage: undefined,
   });
 }
 

@@ -4,6 +4,22 @@ import { useServer } from '../../dev/harness/suite.js';
 
 const w = useServer();
 
+it('follows a cargo through a ledger longer than one stretch of it', async () => {
+  const [tank, cargo] = [await w.make.tank({ balance: 100 }), await w.make.cargo()];
+  const { id } = await w.ops.post(`/tanks/${tank.id}/movements`, {
+    direction: 'in',
+    qty: 1000,
+    cargoId: cargo.id,
+  });
+  await w.sql(
+    `insert into movements (tank_id, company_id, product, unit, kind, direction, qty, at, actor_id, actor_name)
+    select tank_id, company_id, product, unit, kind, 'out', 0.7, at, actor_id, actor_name
+    from movements, generate_series(1, 900) where id = $1`,
+    [id],
+  );
+  expect(await w.viewerA.items(`/cargoes/${cargo.id}/tanks`)).toMatchObject([{ heldQty: 470 }]);
+});
+
 // The models count in whole thousandths and cents, and share no code with the rules.
 const CAPACITY = 1_000_000;
 const TOTAL = 100_000;

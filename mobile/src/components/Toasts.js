@@ -14,7 +14,7 @@ const show = (text1, props, more) => Toast.show({ type: 'note', text1, props, ..
 export const toast = {
   done: (message) => show(message, { tone: 'green', icon: 'checkmark' }, { visibilityTime: 2200 }),
   refused: (message) =>
-    show(message, { tone: 'red', icon: 'alert-circle-outline' }, { visibilityTime: 5000 }),
+    show(message, { tone: 'red', icon: 'alert-circle-outline', isRefusal: true }, { visibilityTime: 5000 }),
   alert: ({ title, body, ...props }) => show(title, props, { text2: body, visibilityTime: 6000 }),
   hide: () => Toast.hide(),
 };
@@ -30,7 +30,7 @@ function Note({ isWide, isVisible, text1, text2, hide, props: { tone, icon, onOp
   return (
     <View
       role="alert"
-      style={{ maxWidth: isWide ? 340 : 460, paddingHorizontal: GUTTER, minWidth: 280, flexShrink: 1 }}
+      style={{ maxWidth: isWide ? 340 : 460, paddingHorizontal: GUTTER, minWidth: 240, flexShrink: 1 }}
     >
       <Tap onPress={onPress} style={{ ...outlined, ...lifted, padding: 10, paddingRight: 16 }}>
         <Row>
@@ -49,15 +49,28 @@ function Note({ isWide, isVisible, text1, text2, hide, props: { tone, icon, onOp
   );
 }
 
-/** Toasts drop in below the header, so that they never cover Back, and on a wide screen beside any dialog. */
+/**
+ * On a wide screen toasts stand beside any dialog. On a phone they never cover Back or Close: they drop in below
+ * the header, and a refusal, which must leave its field in view, over the title.
+ */
 export function Toasts() {
   const isWide = useIsWide();
   const note = (params) => (
-    <Row style={[styles.lane, { justifyContent: isWide ? 'flex-end' : 'center' }]}>
+    <Row
+      style={[
+        styles.lane,
+        isWide ? styles.aside : params.props.isRefusal ? styles.overTitle : styles.belowHeader,
+      ]}
+    >
       <Note {...params} isWide={isWide} />
     </Row>
   );
-  return <Toast config={{ note }} topOffset={useSafeAreaInsets().top + (isWide ? 84 : 68)} />;
+  return <Toast config={{ note }} topOffset={useSafeAreaInsets().top + (isWide ? 84 : 6)} />;
 }
 
-const styles = StyleSheet.create({ lane: { width: '100%', pointerEvents: 'box-none' } });
+const styles = StyleSheet.create({
+  lane: { width: '100%', justifyContent: 'center', pointerEvents: 'box-none' },
+  aside: { justifyContent: 'flex-end' },
+  overTitle: { paddingHorizontal: 36 },
+  belowHeader: { paddingTop: 62 },
+});

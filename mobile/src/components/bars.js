@@ -65,13 +65,13 @@ export const LegendRow = ({ colour: dot, label, value, note }) => (
       <Dot colour={dot} />
       <Text tone="secondary">{label}</Text>
     </Row>
-    <Text kind="digits" style={{ marginLeft: 'auto' }}>
-      {value}
-    </Text>
-    {note && (
-      <Text kind="code" align="right" style={{ minWidth: 52 }}>
-        {note}
-      </Text>
-    )}
+    <Row gap={8} style={{ marginLeft: 'auto', flexShrink: 1 }}>
+      <Text kind="digits">{value}</Text>
+      {note && (
+        <Text kind="code" align="right" style={{ minWidth: 52 }}>
+          {note}
+        </Text>
+      )}
+    </Row>
   </Row>
 );

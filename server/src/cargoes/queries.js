@@ -1,6 +1,6 @@
 import { cargoDetail, cargoSummary } from '@outturn/domain/cargoes/derived';
 import { TOLERANCE } from '@outturn/domain/cargoes/quantities';
-import { addDays, DAY, shifted } from '@outturn/domain/time';
+import { addDays, DAY, shifted, toInstant } from '@outturn/domain/time';
 import sql from 'sql-template-tag';
 import { collection } from '../db/collection.js';
 import { newestFirst } from '../db/paging.js';
@@ -25,7 +25,9 @@ export const cargoes = collection({
   alias: 'c',
   select: SUMMARY,
   order: newestFirst('c'),
-  search: matches('c.search'),
+  // The trigram index finds one or two letters only at the start of a word.
+  search: (pattern, word) =>
+    matches('c.search')(/^[a-z]{1,2}$/i.test(word) ? `% ${word.toLowerCase()}%` : pattern),
   filters: {
     stage: isAnyOf('c.stage'),
     product: isAnyOf('c.product'),
@@ -37,7 +39,9 @@ export const cargoes = collection({
     outturn: (verdict) =>
       sql`(abs(c.received_qty - c.loaded_qty) > c.loaded_qty * ${TOLERANCE}) = ${verdict === 'flagged'}`,
   },
-  present: cargoSummary,
+  pagesAsJson: true,
+  present: (cargo) =>
+    Object.assign(cargoSummary(cargo), { deliveredAt: cargo.deliveredAt && toInstant(cargo.deliveredAt) }),
 });
 
 /** Cargoes with their stage dates, and their laycan as instants at the load port. */

@@ -1,24 +1,21 @@
 import { found } from '@outturn/domain/refusal';
 import sql, { empty, join, raw } from 'sql-template-tag';
 import { unprepared } from './database.js';
-
 import { toPage } from './paging.js';
 import { insert } from './statements.js';
 
 const MOST_SEARCH_WORDS = 6;
 const NEWEST_TO_SEARCH = 3000;
 
-const patternsOf = (q) =>
-  q
-    .split(/\s+/)
-    .slice(0, MOST_SEARCH_WORDS)
-    .map((word) => sql`('%' || searchable(${word.replace(/[\\%_]/g, '\\$&')}) || '%')`);
+const wordsOf = (q) => q.split(/\s+/).slice(0, MOST_SEARCH_WORDS);
+const patternOf = (word) => sql`('%' || searchable(${word.replace(/[\\%_]/g, '\\$&')}) || '%')`;
 
 /**
  * How one kind of record is read. Nothing here filters by company: the row policies do.
  *
- * `filters` turns each query parameter into a condition, `search` makes one from a LIKE pattern, and
- * `present` adds what is derived.
+ * `filters` turns each query parameter into a condition, `search` makes one from a word's LIKE pattern, and
+ * `present` adds what is derived. With `pagesAsJson` a page's rows come as JSON, which is read much faster than
+ * many columns, but holds only 15 digits exactly and leaves instants for `present` to put in UTC form.
  */
 export function collection({
   table,
@@ -29,6 +26,7 @@ export function collection({
   filters = {},
   search,
   present = (row) => row,
+  pagesAsJson,
 }) {
   const source = raw(`${table} ${alias}`);
   const idColumn = raw(`${alias}.id`);
@@ -37,7 +35,7 @@ export function collection({
     const chosen = Object.keys(filters).filter((name) => query[name] !== undefined);
     return [
       ...chosen.map((name) => filters[name](query[name], call)),
-      ...(q && search ? patternsOf(q).map(search) : []),
+      ...(q && search ? wordsOf(q).map((word) => search(patternOf(word), word)) : []),
     ];
   }
   const where = (conditions) => (conditions.length > 0 ? sql`where ${join(conditions, ' and ')}` : empty);
@@ -62,11 +60,15 @@ export function collection({
     const chosen = conditionsOf(call, query);
     const range = [...(within ? [within] : []), ...(query.cursor ? [order.after(query.cursor)] : [])];
 
-    function read(from, by) {
-      const statement = sql`
+    async function read(from, by) {
+      const selection = sql`
         select ${select}, ${order.sortKey} from ${from} ${joins} ${where([...chosen, ...range])}
         order by ${by} limit ${raw(String(query.limit + 1))}`;
-      return call.db.rows(chosen.length > 0 || within ? unprepared(statement) : statement);
+      const statement = pagesAsJson
+        ? sql`select row_to_json(selected) as json from (${selection}) selected`
+        : selection;
+      const rows = await call.db.rows(chosen.length > 0 || within ? unprepared(statement) : statement);
+      return pagesAsJson ? rows.map(({ json }) => json) : rows;
     }
 
     // Row policies hide from the planner how common a word is. A common one fills the page from the newest

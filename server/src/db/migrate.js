@@ -24,8 +24,11 @@ export async function withConnection(databaseUrl, work) {
   }
 }
 
-/** Brings a database up to date. Servers that start together take turns, and the later ones find nothing to do. */
-export const migrate = (databaseUrl) =>
+/**
+ * Brings a database up to date, or only `count` migrations nearer. Servers that start together take turns, and
+ * the later ones find nothing to do.
+ */
+export const migrate = (databaseUrl, count = Infinity) =>
   withConnection(databaseUrl, async (client) => {
     await client.query("select pg_advisory_lock(hashtext('migrations'))");
     await migrateJobs({ connectionString: databaseUrl, logger: new Logger(() => ignore) });
@@ -33,6 +36,7 @@ export const migrate = (databaseUrl) =>
       dbClient: client,
       dir: MIGRATIONS,
       direction: 'up',
+      count,
       migrationsTable: 'migrations',
       singleTransaction: true,
       noLock: true,

@@ -39,6 +39,7 @@ export const newestFirst = (alias) => ({
 export function toPage(rows, limit) {
   const items = rows.slice(0, limit);
   const nextCursor = rows.length > limit ? Buffer.from(items.at(-1).sortKey).toString('base64url') : null;
-  for (const item of items) delete item.sortKey;
+  // JSON leaves it out all the same, and `delete` would make each row slow to read and to serialise.
+  for (const item of items) item.sortKey = undefined;
   return { items, nextCursor };
 }

@@ -50,7 +50,7 @@ it('says what keeps a port or a vessel from being deleted', async () => {
   const { vesselId } = await w.make.cargoAt('vessel_assigned');
   for (const path of [`/ports/${w.to.id}`, `/vessels/${vesselId}`]) {
     expect((await refusalOf(w.ops.delete(path))).message).toBe(
-      'This cannot be deleted, because it is used in cargoes',
+      'This cannot be deleted, because it is linked to cargoes',
     );
   }
   expect(await w.ops.delete(`/vessels/${(await w.make.vessel()).id}`)).toEqual({ ok: true });

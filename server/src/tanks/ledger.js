@@ -67,27 +67,3 @@ export async function dailyLevels(call) {
   const netByDate = new Map(days.map(({ day, net }) => [dates[day], net]));
   return wholeList(closingLevels(dates, stock, (date) => netByDate.get(date) ?? 0));
 }
-
-/**
- * Gives, for any owner, their stock, and their lowest stock and the tank's highest level from `at` until
- * now. Only later movements are read, which for a movement made now is none.
- */
-export async function extremesSince({ db }, tankId, at, slot = Number.MAX_SAFE_INTEGER) {
-  const owners = await db.rows(sql`
-    with later as (
-      select company_id, sum(net) over (order by at desc, slot desc) as tank_net,
-        sum(net) over (partition by company_id order by at desc, slot desc) as owner_net
-      from movements where tank_id = ${tankId} and (at, slot) > (${at}, ${slot})
-    )
-    select s.company_id as "companyId", s.stock,
-      s.stock - greatest(0, (select max(owner_net) from later where company_id = s.company_id)) as "lowestStock",
-      l.balance - least(0, (select min(tank_net) from later)) as "highestLevel",
-      (select name from companies where id = s.company_id) as "companyName"
-    from tank_levels l left join tank_stocks s on s.tank_id = l.id where l.id = ${tankId}`);
-  return (companyId) =>
-    owners.find((owner) => owner.companyId === companyId) ?? {
-      stock: 0,
-      lowestStock: 0,
-      highestLevel: owners[0].highestLevel,
-    };
-}

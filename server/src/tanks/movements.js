@@ -8,8 +8,8 @@ import sql from 'sql-template-tag';
 import { raise } from '../alerts/raise.js';
 import { cargoes } from '../cargoes/queries.js';
 import { columns, insert } from '../db/statements.js';
-import { extremesSince, movements } from './ledger.js';
-import { tanks } from './queries.js';
+import { lockTankAt } from './extremes.js';
+import { movements } from './ledger.js';
 
 /** Writes entries to the ledger of a tank whose lock the caller holds, and gives the last one's id. */
 function post(call, tank, entries) {
@@ -40,16 +40,15 @@ function post(call, tank, entries) {
 }
 
 export async function recordMovement(call, tankId = call.params.id, input = call.body) {
-  const [tank, cargo, extremesOf] = await Promise.all([
-    tanks.getLocked(call, tankId),
+  const [{ tank, extremesOf }, cargo] = await Promise.all([
+    lockTankAt(call, tankId, bookingTime(input, call.now)),
     cargoes.findLocked(call, input.cargoId),
-    extremesSince(call, tankId, bookingTime(input, call.now)),
   ]);
   const entry = planMovement(tank, input, { cargo, extremesOf, now: call.now });
   const id = post(call, tank, [entry]);
 
   // Answering from what was already read lets the entry and the commit travel together.
-  const { companyName } = extremesOf(entry.companyId);
+  const { ownerName: companyName } = extremesOf(entry.companyId);
   if (!companyName) return movements.get(call, id);
   return {
     id,
@@ -67,11 +66,10 @@ export async function correctMovement(call) {
       sql`select ${columns('m', 'tankId cargoId at slot')} from movements m where id = ${call.params.id}`,
     ),
   );
-  const [tank, , original, extremesOf] = await Promise.all([
-    tanks.getLocked(call, tankId),
+  const [{ tank, extremesOf }, , original] = await Promise.all([
+    lockTankAt(call, tankId, at, slot),
     cargoes.findLocked(call, cargoId),
     movements.get(call),
-    extremesSince(call, tankId, at, slot),
   ]);
   const entries = planCorrection(tank, original, call.body, extremesOf(original.companyId));
   return movements.get(

@@ -85,7 +85,7 @@ export function MapScreen() {
         {...scene}
         padding={
           place
-            ? { ...CLEAR_OF_CONTROLS, ...(isWide ? { left: 440 } : { bottom: height * 0.45 }) }
+            ? { ...CLEAR_OF_CONTROLS, right: 100, ...(isWide ? { left: 440 } : { bottom: height * 0.45 }) }
             : CLEAR_OF_CONTROLS
         }
         onPressMark={onPressMark}
