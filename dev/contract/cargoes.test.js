@@ -142,8 +142,7 @@ describeContract('cargoes', (w) => {
   it('lets a file that was added after closing be replaced or removed, and no earlier one', async () => {
     const cargo = await w.make.cargoAt('at_terminal', { documents: [{ type: 'other' }] });
     const earlier = await attach(cargo.documents[0]);
-    await edit(cargo, { stage: 'delivered', receivedQty: 500_000 });
-    w.clock.advance(1000);
+    await edit(cargo, { stage: 'delivered', receivedQty: 500_000, deliveredAt: `${w.day(-1)}T00:00:00Z` });
     const late = await attach(
       await w.ops.post(`/cargoes/${cargo.id}/documents`, { type: 'other', title: ' ' }),
     );

@@ -113,6 +113,13 @@ describeContract('vessels', (w) => {
     expect(JSON.stringify(await w.viewerA.items('/alerts'))).not.toContain('Birch');
   });
 
+  it('announces a diversion that has no ETA yet', async () => {
+    const vessel = await w.make.vessel({ eta: fromNow(DAY), destPortId: w.to.id });
+    await w.make.cargo({ vesselId: vessel.id });
+    await edit(vessel, { eta: null, destPortId: w.from.id });
+    expect(await toldOf(vessel, w.viewerA)).toEqual(['now bound for Ras Tanura']);
+  });
+
   it('announces the next leg as such, and not as a delay', async () => {
     const vessel = await w.make.vessel({ eta: fromNow(DAY), destPortId: w.from.id });
     await w.make.cargo({ vesselId: vessel.id });

@@ -45,7 +45,7 @@ export const cargoes = table('cargo', {
 });
 
 export const documents = table('document', {
-  defaults: { ...nulls('title dueAt fileName fileType fileSize uploadedAt'), version: 1 },
+  defaults: { ...nulls('title dueAt fileName fileType fileSize uploadedAt'), filedLate: false, version: 1 },
   present: (document) => withFileUrl(without(document, 'companyId content')),
   audience: null,
 });

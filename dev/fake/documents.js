@@ -1,5 +1,6 @@
 import { staffAnd } from '@outturn/domain/api/live';
 import { checkOpen, checkWithdrawable } from '@outturn/domain/cargoes/rules';
+import { isOpen } from '@outturn/domain/cargoes/stages';
 import {
   attachingTo,
   DOCUMENT_HISTORY_FIELDS,
@@ -44,7 +45,7 @@ export default {
       call,
       'documentAdded',
       undefined,
-      documents.add(call, { ...call.body, cargoId, companyId }),
+      documents.add(call, { ...call.body, cargoId, companyId, filedLate: !isOpen(cargoes.get(call)) }),
     );
   },
   'GET /documents/:id': documents.get,
@@ -73,6 +74,7 @@ export default {
         fileType,
         fileSize: content.length,
         uploadedAt: call.now,
+        filedLate: !isOpen(cargoes.get(call, before.cargoId)),
         content,
       }),
     );

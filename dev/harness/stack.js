@@ -18,8 +18,8 @@ export const environmentFor = (database, mailbox, settings) => ({
 });
 
 /** The real server, in this process, on a throwaway database with a mailbox and a clock of its own. */
-export async function startStack({ settings, databaseName, migrations, logStream } = {}) {
-  const database = await createDatabase(databaseName, migrations);
+export async function startStack({ settings, databaseName, logStream } = {}) {
+  const database = await createDatabase(databaseName);
   const mailbox = await startMailbox();
   const clock = createClock();
   const servers = [];

@@ -147,6 +147,7 @@ export const document = record({
   cargoId: id,
   type: z.enum(words.DOCUMENT_TYPES),
   required: yesNo,
+  filedLate: yesNo,
   version: whole,
   ...orNull({
     title: text,

@@ -40,7 +40,9 @@ export function measurementsOf(cargo) {
   const { nominatedQty, loadedQty, receivedQty } = cargo;
   const dischargedQty = cargo.dischargedQty || null;
   const isFinal =
-    !isPartDischarged(cargo) || (receivedQty && !isPartDischarged({ ...cargo, loadedQty: receivedQty }));
+    !isPartDischarged(cargo) ||
+    cargo.stage === 'refining' ||
+    (receivedQty && !isPartDischarged({ ...cargo, loadedQty: receivedQty }));
   return [
     { step: 'nominated', qty: nominatedQty },
     { step: 'loaded', qty: loadedQty, variance: variance(nominatedQty, loadedQty) },

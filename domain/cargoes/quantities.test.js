@@ -18,6 +18,17 @@ it.each([
   expect(received.variance?.qty ?? null).toBe(lastStep);
 });
 
+it('takes a short discharge for a loss once the cargo has gone to refining', () => {
+  const cargo = {
+    stage: 'refining',
+    nominatedQty: 1e6,
+    loadedQty: 1e6,
+    dischargedQty: 993_000,
+    receivedQty: null,
+  };
+  expect(measurementsOf(cargo)[2]).toMatchObject({ variance: { qty: -7000, ratio: -0.007 }, left: null });
+});
+
 it('doubts a loaded quantity more than a tenth off the nomination', () => {
   const loads = [900_000, 1_100_000, 899_999.999, 9_980_000];
   expect(loads.map((loadedQty) => isUnusualLoad({ nominatedQty: 1_000_000, loadedQty }))).toEqual([

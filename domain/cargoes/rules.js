@@ -55,8 +55,7 @@ function closedCargoProblem(cargo, changes, reason) {
 export const checkOpen = (cargo) => refuseIfAny([!isOpen(cargo) && problem('cargoClosed')]);
 
 /** A closed cargo's papers stand as they were. One that was filed afterwards may be the wrong one, and can be taken back. */
-export const mayWithdraw = (cargo, { required, uploadedAt }) =>
-  isOpen(cargo) || (!required && (!uploadedAt || uploadedAt > cargo.stageDates[cargo.stage]));
+export const mayWithdraw = (cargo, { required, filedLate }) => isOpen(cargo) || (filedLate && !required);
 
 export const checkWithdrawable = (cargo, document) =>
   refuseIfAny([!mayWithdraw(cargo, document) && problem('cargoClosed')]);

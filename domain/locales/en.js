@@ -293,6 +293,10 @@ export default {
     vesselMilestone: { title: '%{vessel}: %{milestone}', body: 'Logged for %{at}.' },
     cargoMilestone: { title: '%{cargo}: %{milestone}', body: '%{vessel}, %{at}.' },
     etaNewPort: { title: '%{vessel}: now bound for %{port}', body: 'Due %{eta}. Reason: %{reason}' },
+    etaWithdrawn: {
+      title: '%{vessel}: now bound for %{port}',
+      body: 'There is no ETA yet. Reason: %{reason}',
+    },
   },
   mail: {
     open: 'Open Outturn',

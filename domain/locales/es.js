@@ -311,6 +311,7 @@ export default {
       title: '%{vessel}: ahora rumbo a %{port}',
       body: 'Llegada prevista: %{eta}. Motivo: %{reason}',
     },
+    etaWithdrawn: { title: '%{vessel}: ahora rumbo a %{port}', body: 'Aún no hay ETA. Motivo: %{reason}' },
   },
   mail: {
     open: 'Abrir Outturn',

@@ -313,6 +313,10 @@ export default {
       title: '%{vessel} : désormais en route vers %{port}',
       body: 'Arrivée prévue le %{eta}. Motif : %{reason}',
     },
+    etaWithdrawn: {
+      title: '%{vessel} : désormais en route vers %{port}',
+      body: 'Pas encore d’ETA. Motif : %{reason}',
+    },
   },
   mail: {
     open: 'Ouvrir Outturn',

@@ -31,9 +31,10 @@ export function planEta({ eta: previous, announcedEta, destPortId }, changes, { 
   refuseIfAny([eta !== previous && (previous || known) && !reason && problem('reasonRequired', 'reason')]);
 
   const isFar = (other) => eta && other && Math.abs(millisecondsBetween(other, eta)) > ETA_TOLERANCE;
-  const from = [known, previous].find(isFar);
+  const isNewLeg = Boolean(destPortId && changes.destPortId);
+  const from = isNewLeg && eta !== previous ? previous : [known, previous].find(isFar);
   return {
-    slip: from && { from, previous, eta, reason, isNewLeg: Boolean(destPortId && changes.destPortId) },
+    slip: from && { from, previous, eta, reason, isNewLeg },
     announced: from || !known ? { announcedEta: eta, announcedAt: now } : {},
   };
 }

@@ -58,7 +58,7 @@ export function createFormats(locale, { inUtc = false } = {}) {
     amount: orNothing((amount, currency) => number(amount, currencyDecimals(currency))),
     money: orNothing((amount, currency) => {
       const parts = [number(amount, currencyDecimals(currency)), currency];
-      return (marks.isCurrencyFirst ? parts.reverse() : parts).join(marks.tie);
+      return (marks.isCurrencyFirst ? parts.reverse() : parts).join(' ');
     }),
     percent: orNothing((fraction) => number(percentage(fraction, 1)) + marks.percent),
     signedPercent: orNothing((fraction) => {

@@ -42,9 +42,10 @@ it('takes a cargo from nomination to delivery, for its own customer’s eyes onl
   await chooseFromMenu('Upload: Certificate of quality', 'Choose a photo');
   await sees('scan.jpg');
   await tap('Confirm delivery');
+  await type({ 'Received quantity': '996,900' });
+  await tap('Confirm delivery');
   await chooseFromMenu('Upload: Bill of lading', 'Choose a file');
   await seesNo('Missing documents: Bill of lading');
-  await type({ 'Received quantity': '996,900' });
   await tap('Confirm delivery');
   await seesNo('Confirm delivery');
   await sees('Outturn −1,600 bbl · −0.16%');

@@ -24,7 +24,10 @@ function movedFrom(from, vessel, slip) {
 export function etaChanged(vessel, slip, { replaced, destPortName }) {
   if (!slip) return [];
   if (slip.isNewLeg)
-    return toFollowersAndOperations(vessel, announcing('etaNewPort', vessel, slip, { port: destPortName }));
+    return toFollowersAndOperations(
+      vessel,
+      announcing(slip.eta ? 'etaNewPort' : 'etaWithdrawn', vessel, slip, { port: destPortName }),
+    );
 
   return toFollowersAndOperations(vessel, movedFrom(slip.from, vessel, slip), (since) => {
     const seen = replaced

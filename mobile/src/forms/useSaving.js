@@ -47,7 +47,7 @@ export function useSaving({ schema, values, suggested, record, request, check, a
     if (isBehind && (outcome.isStale || !isDirty)) moveOn();
   }, [isBehind, outcome.isStale, isDirty]);
 
-  function showRefusal(error) {
+  function showRefusal(error, checked) {
     toast.refused(errorText(error));
     const isAtField = ({ field }) => shownFields.has(field) && get(form.getValues(), field) !== undefined;
     const details = error.details ?? [];
@@ -58,14 +58,14 @@ export function useSaving({ schema, values, suggested, record, request, check, a
       details.length > 0
         ? details.filter((detail) => !isAtField(detail)).map(({ message }) => message)
         : [errorText(error)];
-    setOutcome({ isStale: error.status === 409, refusals: elsewhere });
+    setOutcome({ isStale: error.status === 409, refusals: elsewhere, checked });
   }
 
   const submit = (extra) =>
     form.handleSubmit(
       async (valid) => {
         const problems = check?.({ ...valid, ...extra }).filter(Boolean) ?? [];
-        if (problems.length > 0) return showRefusal(describeRefusal({ problems }, wording));
+        if (problems.length > 0) return showRefusal(describeRefusal({ problems }, wording), record);
         for (const question of [ask?.({ ...valid, ...extra })].flat())
           if (question && !(await confirm(question))) return;
         const body = record ? { ...changedFrom(start.values, valid), version: start.record.version } : valid;
@@ -77,5 +77,7 @@ export function useSaving({ schema, values, suggested, record, request, check, a
       () => toast.refused(t('form.checkFields')),
     )();
 
-  return { form, submit, isDirty, isSubmitting, ...outcome };
+  // What `check` found is about the record as it was then.
+  const isOutdated = outcome.checked && outcome.checked !== record;
+  return { form, submit, isDirty, isSubmitting, ...(!isOutdated && outcome) };
 }

@@ -44,7 +44,8 @@ export function Navigation() {
     return {
       prefixes: ['outturn://', platform.apiUrl],
       config: ADDRESSES,
-      getStateFromPath: (path) => (navigator.isReady() ? getStateFromPath(path, ADDRESSES) : stackFor(path)),
+      getStateFromPath: (path) =>
+        navigator.isReady() ? getStateFromPath(path, ADDRESSES) : stackFor(path, user),
       ...(link && { getInitialURL: () => link }),
     };
   });

@@ -1,3 +1,4 @@
+import { may } from '@outturn/domain/access';
 import { getStateFromPath } from '@react-navigation/native';
 import { AREAS } from './areas';
 import { SCREENS, STACKED, TABS } from './screens';
@@ -13,12 +14,13 @@ export const areaOf = (screen) =>
   Object.keys(AREAS).find((name) => AREAS[name].path === SCREENS[screen]?.path.split('/')[0]) ?? 'Dashboard';
 
 /** The screen at an address, above those that lead to it: a form closes to its record, and that to its list. */
-export function stackFor(address) {
+export function stackFor(address, user) {
   const state = getStateFromPath(address, ADDRESSES);
   const [home, opened] = state?.routes ?? [];
   if (!opened) return state;
 
-  const leadsToIt = ([, { path }]) => SCREENS[opened.name].path.startsWith(`${path}/`);
+  const leadsToIt = ([, { path, may: permission = 'readOperations' }]) =>
+    SCREENS[opened.name].path.startsWith(`${path}/`) && may(user, permission);
   const toRoute = ([name, { path }]) => ({
     name,
     ...(path.endsWith(':id') && { params: { id: opened.params.id } }),

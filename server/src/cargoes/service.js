@@ -64,11 +64,11 @@ async function applyEdit(call, before, edit) {
 
 export const editCargo = async (call) => applyEdit(call, await getLockedCargo(call), call.body);
 
-/** Moves several of a vessel's cargoes to another: all of them, or none. */
+/** Moves several of a vessel's cargoes to another: all of them, or none. They are always locked in the same order. */
 export async function replaceVessel(call) {
   const { cargoIds, ...edit } = call.body;
   const moved = [];
-  for (const id of new Set(cargoIds)) {
+  for (const id of new Set(cargoIds.toSorted())) {
     const cargo = await getLockedCargo(call, id);
     checkAboard(cargo, call.params.id, 'cargoIds');
     moved.push(await applyEdit(call, cargo, edit));

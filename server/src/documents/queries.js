@@ -6,7 +6,10 @@ import { columns } from '../db/statements.js';
 export const documents = collection({
   table: 'documents',
   alias: 'd',
-  select: columns('d', 'id cargoId type title required dueAt fileName fileType fileSize uploadedAt version'),
+  select: columns(
+    'd',
+    'id cargoId type title required dueAt fileName fileType fileSize uploadedAt filedLate version',
+  ),
   order: ascending({ 'd.seq': 'int' }),
   present: withFileUrl,
 });

@@ -1,6 +1,7 @@
 import { extname } from 'node:path';
 import { staffAnd } from '@outturn/domain/api/live';
 import { checkOpen, checkWithdrawable } from '@outturn/domain/cargoes/rules';
+import { isOpen } from '@outturn/domain/cargoes/stages';
 import {
   attachingTo,
   DOCUMENT_HISTORY_FIELDS,
@@ -10,7 +11,7 @@ import {
 import { changesIn, isEmpty } from '@outturn/domain/edits';
 import sql from 'sql-template-tag';
 import { remindOfCargoes } from '../alerts/timed.js';
-import { cargoes, datedCargoes } from '../cargoes/queries.js';
+import { cargoes } from '../cargoes/queries.js';
 import { insert, update } from '../db/statements.js';
 import { historian } from '../history/history.js';
 import { documents } from './queries.js';
@@ -19,7 +20,7 @@ const keepHistory = historian('cargo', DOCUMENT_HISTORY_FIELDS);
 
 /** A cargo's lock covers its documents, so that none changes while its delivery is being judged. */
 async function getLocked(call) {
-  const cargo = await datedCargoes.getLocked(call, (await documents.get(call)).cargoId);
+  const cargo = await cargoes.getLocked(call, (await documents.get(call)).cargoId);
   return { cargo, before: await documents.get(call) };
 }
 
@@ -39,7 +40,12 @@ async function afterSaving(call, cargo, { action, before, after = {} }) {
 
 export async function addDocument(call) {
   const cargo = await cargoes.getLocked(call);
-  const id = await documents.add(call, { ...call.body, cargoId: cargo.id, companyId: cargo.companyId });
+  const id = await documents.add(call, {
+    ...call.body,
+    cargoId: cargo.id,
+    companyId: cargo.companyId,
+    filedLate: !isOpen(cargo),
+  });
   return afterSaving(call, cargo, { action: 'documentAdded', after: await documents.get(call, id) });
 }
 
@@ -73,7 +79,14 @@ export async function attachFile(call, { content, ...file }) {
   call.db.later(
     sql`${insert('document_files', { id: before.id, content })} on conflict (id) do update set content = excluded.content`,
   );
-  call.db.later(update('documents', before.id, { ...file, fileSize: content.length, uploadedAt: call.now }));
+  call.db.later(
+    update('documents', before.id, {
+      ...file,
+      fileSize: content.length,
+      uploadedAt: call.now,
+      filedLate: !isOpen(cargo),
+    }),
+  );
   return afterSaving(call, cargo, { action: attachingTo(before), before, after: await documents.get(call) });
 }
 

@@ -5,14 +5,20 @@ import { useRead } from '../../hooks/reads';
 import { useWording } from '../../i18n/wording';
 import { vessels } from '../../services/vessels';
 
-function lagOf({ stage, eta, dischargePortId }, { status, destPortId }) {
+function lagOf({ stage, eta, loadPortId, dischargePortId }, { status, destPortId }) {
   const isBoundHere = destPortId === dischargePortId;
   const sailing = { status: 'laden_voyage', destPortId: dischargePortId };
   if (stage === 'at_terminal')
     return status === 'laden_voyage' && isBoundHere && { lag: 'atSea', suggested: { status: 'berthed' } };
   if (stage !== 'in_transit') return null;
   if (status === 'idle') return { lag: 'idle', suggested: sailing };
-  return !eta && (!destPortId || isBoundHere) && { lag: 'noEta', suggested: { destPortId: dischargePortId } };
+  return (
+    !eta &&
+    [null, loadPortId, dischargePortId].includes(destPortId) && {
+      lag: 'noEta',
+      suggested: isBoundHere ? {} : sailing,
+    }
+  );
 }
 
 /** A cargo's stage never changes its vessel's voyage, so staff are told when the voyage has fallen behind. */

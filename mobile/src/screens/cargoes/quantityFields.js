@@ -27,12 +27,15 @@ export const loadQuestion = ({ unit, ...cargo }, { loadedQty, nominatedQty = car
     action: t('form.saveAnyway'),
   };
 
-/** Offers what tanks have received of the cargo, which is usually the same figure. */
+/** Offers what tanks have received of the cargo, until any is drawn: a transfer between tanks would count twice. */
 export function DischargedField({ cargo, value, onFill }) {
   const { t } = useWording();
   const holdings = usePages(cargoes.tanks(cargo.id)).data ?? [];
   const booked = sum(holdings.map(({ inQty }) => inQty));
-  const isOffered = booked > (value ?? 0) && !dischargeProblem({ ...cargo, dischargedQty: booked });
+  const isOffered =
+    holdings.every(({ outQty }) => !outQty) &&
+    booked > (value ?? 0) &&
+    !dischargeProblem({ ...cargo, dischargedQty: booked });
   return (
     <Column gap={0}>
       <NumberField name="dischargedQty" unit={cargo.unit} hint={t('cargo.runningTotal')} selectTextOnFocus />

@@ -5,7 +5,7 @@ import { Column, Grid, Row, Strip } from '../../components/layout';
 import { Loaded } from '../../components/Loaded';
 import { Text } from '../../components/Text';
 import { useRead } from '../../hooks/reads';
-import { useFitsTable } from '../../hooks/widths';
+import { useFitsTable, useIsRoomy } from '../../hooks/widths';
 import { useWording } from '../../i18n/wording';
 import { invoices } from '../../services/invoices';
 import { colour, tones } from '../../theme';
@@ -49,7 +49,7 @@ function TotalCard({ total: { currency, outstanding, count, ageing }, width }) {
 /** What is outstanding on one side, for each currency. Currencies are never added together. */
 export function Totals({ kind, companyId }) {
   const { t } = useWording();
-  const fitsThree = useFitsTable();
+  const [isRoomy, fitsThree] = [useIsRoomy(), useFitsTable()];
   const query = useRead(invoices.totals({ companyId }));
   const totals = query.data?.items.filter((total) => total.kind === kind) ?? [];
   if (totals.length === 0)
@@ -60,7 +60,7 @@ export function Totals({ kind, companyId }) {
     );
 
   // Stacked, a few currencies would push the invoices off the screen.
-  const isStrip = !fitsThree && totals.length > 1;
+  const isStrip = !isRoomy && totals.length > 1;
   const cards = totals.map((total) => (
     <TotalCard key={total.currency} total={total} width={isStrip ? STRIP_CARD : undefined} />
   ));
@@ -69,6 +69,6 @@ export function Totals({ kind, companyId }) {
       <Row align="stretch">{cards}</Row>
     </Strip>
   ) : (
-    <Grid columns={fitsThree ? 3 : 1}>{cards}</Grid>
+    <Grid columns={fitsThree ? 3 : isRoomy ? 2 : 1}>{cards}</Grid>
   );
 }

@@ -36,14 +36,14 @@ export const PositionForm = aboutRecord(vessels.one, function Position({ record:
 
 export const MilestoneForm = aboutRecord(vessels.one, function Milestone({ record: { id, name } }) {
   const { t, optionsOf } = useWording();
-  const aboard = usePages(cargoes.list({ vesselId: id, stage: OPEN_STAGES })).data ?? [];
-  const readers = [...new Set(aboard.map(({ companyName }) => companyName))];
+  const aboard = usePages(cargoes.list({ vesselId: id, stage: OPEN_STAGES })).data;
+  const readers = [...new Set(aboard?.map(({ companyName }) => companyName))];
   const ask = ({ cargoId, note }) =>
     note &&
     !cargoId &&
-    readers.length > 1 && {
+    (!aboard || readers.length > 1) && {
       title: t('vessel.sharedNoteTitle'),
-      message: t('vessel.sharedNote', { readers }),
+      message: t(aboard ? 'vessel.sharedNote' : 'vessel.followersRead', { readers }),
       action: t('form.saveAnyway'),
     };
   return (
