@@ -20,6 +20,9 @@ beforeEach(async () => {
   Object.assign(w, await createFake());
 });
 
+// The snapshot's throttle cannot be cancelled, and its last timer would keep Jest's worker from exiting.
+afterAll(() => new Promise((resolve) => setTimeout(resolve, 1000)));
+
 /** Starts the phone app against the fake, as if a link to `path` had opened it. */
 export function startApp(path = '/', parts) {
   Linking.getInitialURL.mockResolvedValue(`outturn:/${path}`);

@@ -13,13 +13,13 @@ const show = (text1, props, more) => Toast.show({ type: 'note', text1, props, ..
 
 export const toast = {
   done: (message) => show(message, { tone: 'green', icon: 'checkmark' }, { visibilityTime: 2200 }),
-  refused: (message) =>
-    show(message, { tone: 'red', icon: 'alert-circle-outline', isRefusal: true }, { visibilityTime: 5000 }),
+  refused: (message, { isInForm } = {}) =>
+    show(message, { tone: 'red', icon: 'alert-circle-outline', isInForm }, { visibilityTime: 5000 }),
   alert: ({ title, body, ...props }) => show(title, props, { text2: body, visibilityTime: 6000 }),
   hide: () => Toast.hide(),
 };
 
-function Note({ isWide, isVisible, text1, text2, hide, props: { tone, icon, onOpen } }) {
+function Note({ isWide, isVisible, text1, text2, hide, props: { tone, icon, onOpen, isInForm } }) {
   useEffect(() => void (isVisible && AccessibilityInfo.announceForAccessibility(text1)), [isVisible, text1]);
   if (!isVisible) return null;
 
@@ -30,7 +30,13 @@ function Note({ isWide, isVisible, text1, text2, hide, props: { tone, icon, onOp
   return (
     <View
       role="alert"
-      style={{ maxWidth: isWide ? 340 : 460, paddingHorizontal: GUTTER, minWidth: 240, flexShrink: 1 }}
+      style={{
+        maxWidth: isWide ? 340 : 460,
+        paddingHorizontal: GUTTER,
+        minWidth: 276,
+        flexShrink: 1,
+        flexGrow: isInForm ? 1 : 0,
+      }}
     >
       <Tap onPress={onPress} style={{ ...outlined, ...lifted, padding: 10, paddingRight: 16 }}>
         <Row>
@@ -51,7 +57,7 @@ function Note({ isWide, isVisible, text1, text2, hide, props: { tone, icon, onOp
 
 /**
  * On a wide screen toasts stand beside any dialog. On a phone they never cover Back or Close: they drop in below
- * the header, and a refusal, which must leave its field in view, over the title.
+ * the header, and a form's refusal, which must leave its field in view, over the title.
  */
 export function Toasts() {
   const isWide = useIsWide();
@@ -59,7 +65,7 @@ export function Toasts() {
     <Row
       style={[
         styles.lane,
-        isWide ? styles.aside : params.props.isRefusal ? styles.overTitle : styles.belowHeader,
+        isWide ? styles.aside : params.props.isInForm ? styles.overTitle : styles.belowHeader,
       ]}
     >
       <Note {...params} isWide={isWide} />
@@ -71,6 +77,6 @@ export function Toasts() {
 const styles = StyleSheet.create({
   lane: { width: '100%', justifyContent: 'center', pointerEvents: 'box-none' },
   aside: { justifyContent: 'flex-end' },
-  overTitle: { paddingHorizontal: 36 },
+  overTitle: { justifyContent: 'flex-start', paddingRight: 36 },
   belowHeader: { paddingTop: 62 },
 });

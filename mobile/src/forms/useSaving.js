@@ -48,7 +48,7 @@ export function useSaving({ schema, values, suggested, record, request, check, a
   }, [isBehind, outcome.isStale, isDirty]);
 
   function showRefusal(error, checked) {
-    toast.refused(errorText(error));
+    toast.refused(errorText(error), { isInForm: true });
     const isAtField = ({ field }) => shownFields.has(field) && get(form.getValues(), field) !== undefined;
     const details = error.details ?? [];
     details
@@ -74,7 +74,7 @@ export function useSaving({ schema, values, suggested, record, request, check, a
           showRefusal,
         );
       },
-      () => toast.refused(t('form.checkFields')),
+      () => toast.refused(t('form.checkFields'), { isInForm: true }),
     )();
 
   // What `check` found is about the record as it was then.
