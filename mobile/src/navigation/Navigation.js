@@ -69,7 +69,7 @@ export function Navigation() {
   function notePlace() {
     const current = navigator.getCurrentRoute();
     setRoute(current);
-    if (!SCREENS[current?.name]?.isForm) setArea(areaOf(current?.name));
+    if (!route || !SCREENS[current?.name]?.isForm) setArea(areaOf(current?.name));
     if (session.store.getState().user)
       session.store.setState({ lastPlace: { userId: user.id, state: navigator.getRootState() } });
   }
