@@ -49,10 +49,10 @@ export const recordSources = {
     form: 'TankForm',
     describe: ({ name, terminalName, companyName, balance, available, unit }, { t }) => ({
       label: dotted(name, terminalName),
-      detail: dotted(
+      detail: [
         companyName ?? t('tank.shared'),
         t('tank.stockAndSpace', { balance: { qty: balance, unit }, space: { qty: available, unit } }),
-      ),
+      ].join('\n'),
     }),
   },
 };

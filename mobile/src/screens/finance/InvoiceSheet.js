@@ -21,7 +21,7 @@ export function InvoiceSheet({ invoice }) {
   const facts = [
     [t('cargo.from'), from],
     [t('cargo.to'), to],
-    [t('invoiceStatus.issued'), format.instant(invoice.issuedAt)],
+    [t('invoiceStatus.issued'), format.instant(invoice.issuedAt).replace(', ', '\n')],
     [t('field.dueDate'), format.date(invoice.dueDate)],
   ];
 
